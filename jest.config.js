@@ -1,0 +1,35 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@bam.tech',
+  '@dr.pogodin',
+  '@gorhom',
+  '@maplibre',
+  '@reduxjs',
+  'flatbush',
+  'flatqueue',
+  'immer',
+  'p-limit',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+/** Runs the app's code against the real react-native package. Vitest runs everything else. */
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/mobile'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./mobile/babel.config.js') }],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  // axios's React Native build needs XMLHttpRequest, which Node lacks.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setup.ts'],
+  testTimeout: 60_000,
+};
