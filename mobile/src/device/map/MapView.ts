@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+export interface MapViewProps {
+  accessibilityLabel: string;
+}
+
+export type MapView = ComponentType<MapViewProps>;

@@ -1,0 +1,5 @@
+export type VibrationKind = 'arrival' | 'warning';
+
+export interface Vibrator {
+  vibrate(kind: VibrationKind): void;
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingState } from '../components/kit/LoadingState';
+import { TabScreen } from '../components/kit/TabScreen';
+
+export function ExploreScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.tabs.Explore')}>
+      <LoadingState />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { StoreContext } from '../store';
+
+export async function startDrafts(_context: StoreContext): Promise<void> {}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const exploreSlice = createSlice({ name: 'explore', initialState: {}, reducers: {} });

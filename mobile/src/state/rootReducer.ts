@@ -1,0 +1,24 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { deviceSlice } from './device/deviceSlice';
+import { draftsSlice } from './drafts/draftsSlice';
+import { exploreSlice } from './explore/exploreSlice';
+import { packsSlice } from './packs/packsSlice';
+import { photosSlice } from './photos/photosSlice';
+import { serverApi } from './queries/serverApi';
+import { sessionSlice } from './session/sessionSlice';
+import { guidanceSlice } from './walks/guidanceSlice';
+import { walksSlice } from './walks/walksSlice';
+
+export const rootReducer = combineSlices(
+  deviceSlice,
+  draftsSlice,
+  exploreSlice,
+  guidanceSlice,
+  packsSlice,
+  photosSlice,
+  serverApi,
+  sessionSlice,
+  walksSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;

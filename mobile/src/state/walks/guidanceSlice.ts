@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const guidanceSlice = createSlice({ name: 'guidance', initialState: {}, reducers: {} });

@@ -1,0 +1,25 @@
+/** Names one immutable version of a trail. A walk is one. */
+export interface PackReference {
+  trailId: string;
+  packVersion: number;
+}
+
+export const PACKS_DIRECTORY = 'packs';
+export const MANIFEST_FILE_NAME = 'manifest.json';
+
+export function getPackKey({ trailId, packVersion }: PackReference): string {
+  return `${trailId}-${packVersion}`;
+}
+
+export function getTrailDirectory(trailId: string): string {
+  return `${PACKS_DIRECTORY}/${trailId}`;
+}
+
+export function getPackDirectory({ trailId, packVersion }: PackReference): string {
+  return `${getTrailDirectory(trailId)}/${packVersion}`;
+}
+
+/** The `FileStore` path of a file that a manifest names. */
+export function getPackFilePath(pack: PackReference, relativePath: string): string {
+  return `${getPackDirectory(pack)}/${relativePath}`;
+}

@@ -1,0 +1,14 @@
+import '../../support/seedProperties';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+// A runtime lives as long as its process, so its retry and cache timers are cleared here.
+const scheduleTimeout = globalThis.setTimeout;
+const timers = [];
+globalThis.setTimeout = Object.assign((...timeoutArguments) => {
+  const timer = scheduleTimeout(...timeoutArguments);
+  timers.push(timer);
+  return timer;
+}, scheduleTimeout);
+afterAll(() => timers.forEach(timer => clearTimeout(timer)));
