@@ -1,0 +1,33 @@
+import { App } from '@glimmerlane/mobile/src/App';
+import { createRuntime } from '@glimmerlane/mobile/src/state/runtime';
+import type { Runtime } from '@glimmerlane/mobile/src/state/runtime';
+import { createRoot } from 'react-dom/client';
+import { API_PROXY_PATH } from '../simulator/airplaneCookie';
+import { simulator } from '../simulator/simulator';
+import type { Simulator } from '../simulator/simulator';
+import { registerFileWorker } from '../standIns/registerFileWorker';
+import { standInDevice } from '../standIns/standInDevice';
+import { loadFonts } from './loadFonts';
+import { SimulatedSafeArea } from './SimulatedSafeArea';
+
+declare global {
+  /** How the panel and the acceptance tests reach the simulated phone. */
+  interface Window {
+    runtime: Runtime;
+    simulator: Simulator;
+  }
+}
+
+await Promise.all([loadFonts(), registerFileWorker()]);
+
+window.simulator = simulator;
+window.runtime = createRuntime(standInDevice, {
+  apiUrl: location.origin + API_PROXY_PATH,
+  mapboxToken: import.meta.env.MAPBOX_TOKEN ?? null,
+});
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <SimulatedSafeArea>
+    <App runtime={window.runtime} />
+  </SimulatedSafeArea>,
+);
