@@ -6,3 +6,10 @@ export interface PositionReading extends LatLng {
   /** Epoch milliseconds. */
   timeMs: number;
 }
+
+/** The family's dot on the map. */
+export interface WalkerPosition extends LatLng {
+  accuracyM: number;
+  /** Degrees clockwise from north; null until the family has moved. */
+  headingDeg: number | null;
+}

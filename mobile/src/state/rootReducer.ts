@@ -7,6 +7,7 @@ import { photosSlice } from './photos/photosSlice';
 import { serverApi } from './queries/serverApi';
 import { sessionSlice } from './session/sessionSlice';
 import { guidanceSlice } from './walks/guidanceSlice';
+import { walkSettingsSlice } from './walks/walkSettingsSlice';
 import { walksSlice } from './walks/walksSlice';
 
 export const rootReducer = combineSlices(
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   photosSlice,
   serverApi,
   sessionSlice,
+  walkSettingsSlice,
   walksSlice,
 );
 

@@ -1,10 +1,130 @@
+import type { Guide } from '@glimmerlane/core/model/guide';
+import { applyProgress } from '@glimmerlane/core/walk/walkRecord';
+import pLimit from 'p-limit';
 import type { StoreContext } from '../store';
+import { holdHandsCardToggled } from './guidanceSlice';
+import { createNarrator } from './narrator';
+import { restoreWalks } from './restoreWalks';
+import { selectWalkPack } from './walkSelectors';
+import { walkSettingsChanged } from './walkSettingsSlice';
+import {
+  activateWalk,
+  deleteWalk,
+  leaveWalk,
+  moveWalkToVersion,
+  pauseActiveWalk,
+  startWalk,
+  updateWalk,
+} from './walkThunks';
+import type { StartWalkRequest } from './walkThunks';
 
+/** Everything that a screen can do to a walk. It runs outside React. */
 export interface WalkController {
   /** Loads the saved walks. The runtime calls it once, after the packs are restored. */
   restoreWalks(): Promise<void>;
+
+  /**
+   * Asks for location permission and resolves to the id of the now active walk, in manual mode if
+   * refused. Rejects if the pack is not installed with that guide.
+   */
+  startWalk(request: StartWalkRequest): Promise<string>;
+  /** As `startWalk`, for a paused or left walk. In manual mode it asks for location again. */
+  resumeWalk(walkId: string): Promise<void>;
+  pauseWalk(): void;
+  leaveWalk(walkId: string): void;
+  /** Also frees the walk's pack unless another walk uses it. */
+  deleteWalk(walkId: string): Promise<void>;
+  /** The version must be installed with `guide`, which defaults to the walk's own. */
+  updateWalkPack(walkId: string, packVersion: number, guide?: Guide): Promise<void>;
+  /** The walk's pack must be installed with `guide`. */
+  changeGuide(walkId: string, guide: Guide): void;
+
+  /** Ticks by hand, whether or not the walk is active. */
+  tickStop(walkId: string, stopId: string): void;
+  /** Removes the stop from the walk's `unseenStopIds`. */
+  acknowledgeArrival(walkId: string, stopId: string): void;
+  setChapterRead(walkId: string, stopId: string, isRead: boolean): void;
+  /** Leads the tracked walk to an unvisited stop; null returns to following the route. */
+  leadToStop(stopId: string | null): void;
+  dismissHoldHandsCard(): void;
+
+  /** Repeats the latest direction while it still applies, and otherwise the latest line. */
+  sayAgain(): void;
+  playLines(walkId: string, lineIds: string[]): void;
+  playChapter(walkId: string, stopId: string): void;
+  /** Plays the MP3 at a `FileStore` path, with or without a walk. */
+  playSample(path: string, durationMs: number): void;
+  /** Stops a chapter or a sample. Directions are unaffected. */
+  stopPlayback(): void;
+
+  setPocketMode(isPocketMode: boolean): void;
+  /** Mute silences what the guide says unasked. Captions, vibration and taps to play continue. */
+  setMuted(isMuted: boolean): void;
 }
 
-export function createWalkController(_context: StoreContext): WalkController {
-  return { restoreWalks: async () => {} };
+function removeId(ids: string[], removedId: string): string[] {
+  return ids.filter(id => id !== removedId);
+}
+
+export function createWalkController(context: StoreContext): WalkController {
+  const { dispatch, getState } = context.store;
+  const narrator = createNarrator(context);
+  // Each activation awaits a permission prompt, and two at once could leave two walks active.
+  const runActivation = pLimit(1);
+
+  return {
+    restoreWalks: () => restoreWalks(context),
+
+    startWalk: request => runActivation(() => dispatch(startWalk(request))),
+    resumeWalk: walkId => runActivation(() => dispatch(activateWalk(walkId))),
+    pauseWalk: () => dispatch(pauseActiveWalk()),
+    leaveWalk: walkId => dispatch(leaveWalk(walkId)),
+    deleteWalk: walkId => dispatch(deleteWalk(walkId)),
+    updateWalkPack: (walkId, packVersion, guide) =>
+      dispatch(moveWalkToVersion(walkId, packVersion, guide)),
+    changeGuide: (walkId, guide) => dispatch(updateWalk(walkId, () => ({ guide }))),
+
+    tickStop(walkId, stopId) {
+      const pack = selectWalkPack(getState(), walkId);
+      if (!pack) return;
+      dispatch(
+        updateWalk(walkId, walk => {
+          const visitedStopIds = [...removeId(walk.visitedStopIds, stopId), stopId];
+          return applyProgress(walk, pack, { ...walk, visitedStopIds }, new Date().toISOString());
+        }),
+      );
+    },
+    acknowledgeArrival: (walkId, stopId) =>
+      dispatch(
+        updateWalk(walkId, walk => ({ unseenStopIds: removeId(walk.unseenStopIds, stopId) })),
+      ),
+    setChapterRead: (walkId, stopId, isRead) =>
+      dispatch(
+        updateWalk(walkId, walk => {
+          const otherIds = removeId(walk.readChapterStopIds, stopId);
+          return { readChapterStopIds: isRead ? [...otherIds, stopId] : otherIds };
+        }),
+      ),
+    leadToStop() {
+      throw new Error('leadToStop needs a tracked walk');
+    },
+    dismissHoldHandsCard: () => void dispatch(holdHandsCardToggled(false)),
+
+    sayAgain: narrator.sayAgain,
+    playLines: (walkId, lineIds) =>
+      narrator.playRequested(walkId, utterances => lineIds.flatMap(utterances.getGuideLine)),
+    playChapter: (walkId, stopId) =>
+      narrator.playRequested(walkId, utterances => utterances.getChapter(stopId)),
+    playSample: (path, durationMs) =>
+      narrator.queue.replace([
+        { kind: 'sample', id: path, path, durationMs, text: null, priority: 'story' },
+      ]),
+    stopPlayback: () => narrator.queue.remove(({ priority }) => priority === 'story'),
+
+    setPocketMode: isPocketMode => void dispatch(walkSettingsChanged({ isPocketMode })),
+    setMuted(isMuted) {
+      dispatch(walkSettingsChanged({ isMuted }));
+      if (isMuted) narrator.queue.replace([]);
+    },
+  };
 }

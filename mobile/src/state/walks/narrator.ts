@@ -1,0 +1,74 @@
+import type { StockLineKey } from '@glimmerlane/core/model/guide';
+import type { StoreContext } from '../store';
+import { captionChanged, playingClipChanged } from './guidanceSlice';
+import { createPackUtterances } from './packUtterances';
+import type { PackUtterances } from './packUtterances';
+import { compareByPriority, createSpeechQueue } from './speechQueue';
+import type { SpeechQueue, Utterance } from './speechQueue';
+import { selectWalkPack } from './walkSelectors';
+import { selectIsMuted } from './walkSettingsSlice';
+import { selectWalk } from './walksSlice';
+
+type UtteranceSelector = (utterances: PackUtterances) => Utterance[];
+
+/** Speaks a walk's clips through the single voice, and keeps the caption in step. */
+export interface Narrator {
+  queue: SpeechQueue;
+  /** What the guide says unasked. While muted it is only captioned. */
+  announce(walkId: string, selectUtterances: UtteranceSelector): void;
+  /** What the family asked to hear. It plays at once, muted or not. */
+  playRequested(walkId: string, selectUtterances: UtteranceSelector): void;
+  sayAgain(): void;
+  /** Stops the voice and forgets what was said. */
+  reset(): void;
+}
+
+export function createNarrator({ store, services }: StoreContext): Narrator {
+  const wordingCounts = new Map<StockLineKey, number>();
+  let latestLine: Utterance | null = null;
+  let latestDirection: Utterance | null = null;
+
+  function showCaption(utterance: Utterance): void {
+    if (utterance.text === null) return;
+    latestLine = utterance;
+    if (utterance.priority === 'turn') latestDirection = utterance;
+    store.dispatch(captionChanged(utterance.text));
+  }
+
+  const queue = createSpeechQueue(services.device.sound, utterance => {
+    store.dispatch(playingClipChanged(utterance && { kind: utterance.kind, id: utterance.id }));
+    if (utterance) showCaption(utterance);
+  });
+
+  function listUtterances(walkId: string, selectUtterances: UtteranceSelector): Utterance[] {
+    const walk = selectWalk(store.getState(), walkId);
+    const pack = selectWalkPack(store.getState(), walkId);
+    if (!walk || !pack) return [];
+    return selectUtterances(createPackUtterances(pack, walk.guide, wordingCounts));
+  }
+
+  return {
+    queue,
+    announce(walkId, selectUtterances) {
+      const utterances = listUtterances(walkId, selectUtterances);
+      if (selectIsMuted(store.getState())) {
+        const mostUrgent = utterances.sort(compareByPriority).find(({ text }) => text !== null);
+        if (mostUrgent) showCaption(mostUrgent);
+      } else {
+        queue.enqueue(utterances);
+      }
+    },
+    playRequested: (walkId, selectUtterances) =>
+      queue.replace(listUtterances(walkId, selectUtterances)),
+    sayAgain() {
+      const isDirectionCurrent = latestDirection?.isStale?.() === false;
+      const utterance = isDirectionCurrent ? latestDirection : latestLine;
+      if (utterance) queue.replace([{ ...utterance, isStale: undefined }]);
+    },
+    reset() {
+      queue.replace([]);
+      latestLine = null;
+      latestDirection = null;
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import type { SoundPlayer } from '../../device/sound/SoundPlayer';
+import type { PlayingClip } from './guidanceSlice';
+
+/** Highest first. */
+const PRIORITIES = ['busyRoad', 'turn', 'arrival', 'story'] as const;
+export type SpeechPriority = (typeof PRIORITIES)[number];
+
+/** How long after a clip's duration its end callback counts as lost. */
+const END_CALLBACK_TIMEOUT_MS = 2000;
+
+export interface Utterance extends PlayingClip {
+  path: string;
+  /** Null for a clip with no caption. */
+  text: string | null;
+  durationMs: number;
+  priority: SpeechPriority;
+  /** True once the utterance no longer applies, such as a turn that the family has passed. */
+  isStale?(): boolean;
+}
+
+/** The app's single voice. */
+export interface SpeechQueue {
+  /** Queues by priority, and interrupts a clip that is stale or of lower priority. */
+  enqueue(utterances: Utterance[]): void;
+  /** For a tap: discards what is playing or queued, then plays `utterances` in the given order. */
+  replace(utterances: Utterance[]): void;
+  /** Stops or dequeues each utterance that matches. */
+  remove(predicate: (utterance: Utterance) => boolean): void;
+}
+
+export function compareByPriority(first: Utterance, second: Utterance): number {
+  return PRIORITIES.indexOf(first.priority) - PRIORITIES.indexOf(second.priority);
+}
+
+interface Playback {
+  utterance: Utterance;
+  deadlineMs: number;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+export function createSpeechQueue(
+  sound: SoundPlayer,
+  onPlayingChange: (utterance: Utterance | null) => void,
+): SpeechQueue {
+  let pending: Utterance[] = [];
+  let playback: Playback | null = null;
+
+  function startPlayback(utterance: Utterance): void {
+    const timeoutMs = utterance.durationMs + END_CALLBACK_TIMEOUT_MS;
+    function handleEnd(): void {
+      if (playback === started) playNext();
+    }
+    // Timers freeze in the background, so `enqueue`, which runs on every reading, checks the
+    // deadline too. The timer serves manual mode, which has no readings.
+    const timer = setTimeout(handleEnd, timeoutMs);
+    const started: Playback = { utterance, timer, deadlineMs: Date.now() + timeoutMs };
+    playback = started;
+    onPlayingChange(utterance);
+    sound.play(utterance.path, handleEnd);
+  }
+
+  function dropStaleUtterances(): void {
+    pending = pending.filter(utterance => !utterance.isStale?.());
+  }
+
+  function playNext(): void {
+    if (playback) clearTimeout(playback.timer);
+    dropStaleUtterances();
+    const utterance = pending.shift();
+    if (utterance) {
+      startPlayback(utterance);
+    } else if (playback) {
+      playback = null;
+      sound.stop();
+      onPlayingChange(null);
+    }
+  }
+
+  function canContinue({ utterance, deadlineMs }: Playback): boolean {
+    return Date.now() < deadlineMs && (pending.length === 0 || !utterance.isStale?.());
+  }
+
+  return {
+    enqueue(utterances) {
+      pending = [...pending, ...utterances].sort(compareByPriority);
+      dropStaleUtterances();
+      if (!playback || !canContinue(playback)) {
+        playNext();
+      } else if (pending.length > 0 && compareByPriority(pending[0], playback.utterance) < 0) {
+        // A clip can only restart from its beginning, which is too far back for a chapter.
+        if (playback.utterance.priority !== 'story') {
+          pending = [playback.utterance, ...pending].sort(compareByPriority);
+        }
+        playNext();
+      }
+    },
+    replace(utterances) {
+      pending = [...utterances];
+      playNext();
+    },
+    remove(predicate) {
+      pending = pending.filter(utterance => !predicate(utterance));
+      if (playback && predicate(playback.utterance)) playNext();
+    },
+  };
+}
