@@ -1,0 +1,5 @@
+export interface Expression {
+  eyes?: 'open' | 'closed' | 'smiling';
+  isMouthOpen?: boolean;
+  areHandsRaised?: boolean;
+}
