@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useServices } from '../state/hooks';
 import { colors } from '../theme/theme';
+import { accountScreens } from './accountScreens';
 import { exploreScreens } from './exploreScreens';
 import { subscribeToTrailLinks } from './linking';
 import { organiseScreens } from './organiseScreens';
@@ -15,6 +16,7 @@ import { photoScreens } from './photoScreens';
 import type { RootRoutes } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
+import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -33,6 +35,7 @@ export function RootNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
 
+  useSignInOnExpiry(navigation);
   useEffect(
     () => (isReady ? subscribeToTrailLinks(device.lifecycle, navigation) : undefined),
     [isReady, device, navigation],
@@ -45,6 +48,7 @@ export function RootNavigator(): ReactElement {
         {exploreScreens}
         {photoScreens}
         {organiseScreens}
+        {accountScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

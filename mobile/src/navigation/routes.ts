@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountRoutes } from './accountScreens';
 import type { ExploreRoutes } from './exploreScreens';
 import type { OrganiseRoutes } from './organiseScreens';
 import type { PhotoRoutes } from './photoScreens';
@@ -17,14 +18,6 @@ type WalkRoutes = {
   Story: { walkId: string };
   Finish: { walkId: string };
   Treat: { walkId: string };
-};
-
-type AccountRoutes = {
-  /** Returns to the screen below it once the user has signed in. */
-  SignIn: undefined;
-  Register: undefined;
-  ForgotPassword: { email: string };
-  Account: undefined;
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &

@@ -2,6 +2,8 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { deviceSlice } from './device/deviceSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { exploreSlice } from './explore/exploreSlice';
+import { favouritesFetchSlice } from './favourites/favouritesFetchSlice';
+import { favouritesSlice } from './favourites/favouritesSlice';
 import { packsSlice } from './packs/packsSlice';
 import { photosSlice } from './photos/photosSlice';
 import { serverApi } from './queries/serverApi';
@@ -14,6 +16,8 @@ export const rootReducer = combineSlices(
   deviceSlice,
   draftsSlice,
   exploreSlice,
+  favouritesFetchSlice,
+  favouritesSlice,
   guidanceSlice,
   packsSlice,
   photosSlice,

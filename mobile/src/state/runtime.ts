@@ -7,6 +7,8 @@ import { startDevice } from './device/startDevice';
 import { listDraftOutboxItems } from './drafts/draftOutbox';
 import { startDrafts } from './drafts/startDrafts';
 import { startExplore } from './explore/startExplore';
+import { listFavouriteOutboxItems } from './favourites/favouriteThunks';
+import { startFavourites } from './favourites/startFavourites';
 import { startOutbox } from './outbox/outbox';
 import { startPacks } from './packs/startPacks';
 import { listPhotoOutboxItems } from './photos/photoOutbox';
@@ -27,14 +29,16 @@ export interface Runtime extends StoreContext {
 }
 
 async function restoreState(context: StoreContext, walkController: WalkController): Promise<void> {
-  await Promise.all([context.store.dispatch(restoreSession()), startPacks(context)]);
+  // Walks need their packs, and starting a session adopts the signed-out favourites.
+  await Promise.all([startFavourites(context), startPacks(context)]);
+  await context.store.dispatch(restoreSession());
   await Promise.all([
     walkController.restoreWalks(),
     startDrafts(context),
     startExplore(context),
     startPhotos(context),
   ]);
-  startOutbox(context, [listDraftOutboxItems, listPhotoOutboxItems]);
+  startOutbox(context, [listDraftOutboxItems, listFavouriteOutboxItems, listPhotoOutboxItems]);
   context.store.dispatch(storageRestored());
 }
 

@@ -11,10 +11,11 @@ export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 interface SessionState {
   credentials: Credentials | null;
-  hasExpired: boolean;
+  /** The account whose token expired, until someone signs in. */
+  expiredUserId: string | null;
 }
 
-const initialState: SessionState = { credentials: null, hasExpired: false };
+const initialState: SessionState = { credentials: null, expiredUserId: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,22 +23,25 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionStarted: (_state, { payload }: PayloadAction<Credentials>) => ({
       credentials: payload,
-      hasExpired: false,
+      expiredUserId: null,
     }),
     sessionEnded: (
       _state,
       { payload }: PayloadAction<{ userId: string; reason: SessionEndReason }>,
     ) => ({
       credentials: null,
-      hasExpired: payload.reason === 'expired',
+      expiredUserId: payload.reason === 'expired' ? payload.userId : null,
     }),
   },
   selectors: {
     selectToken: state => state.credentials?.token ?? null,
     selectUserId: state => state.credentials?.userId ?? null,
-    selectHasSessionExpired: state => state.hasExpired,
+    selectHasSessionExpired: state => state.expiredUserId !== null,
+    /** Whose local records to show: an expired token hides nothing. */
+    selectOwnerId: state => state.credentials?.userId ?? state.expiredUserId,
   },
 });
 
 export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectToken, selectUserId, selectHasSessionExpired } = sessionSlice.selectors;
+export const { selectToken, selectUserId, selectHasSessionExpired, selectOwnerId } =
+  sessionSlice.selectors;

@@ -23,8 +23,9 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     const userId = selectUserId(getState());
     if (userId === null) return;
     dispatch(sessionEnded({ userId, reason }));
-    // On expiry the cache stays, so that the refused request can still report its error.
-    if (reason !== 'expired') dispatch(serverApi.util.resetApiState());
+    // An expired token stays stored, so that its account's local records show after a restart too.
+    if (reason === 'expired') return;
+    dispatch(serverApi.util.resetApiState());
     await device.tokenStore.clearToken();
   };
 }

@@ -1,1 +1,24 @@
-export const favourites = {};
+export const favourites = {
+  emptyTitle: 'No favourites yet',
+  emptyMessage: 'Tap the heart at a display you love. When voting opens, you can vote for it here.',
+  add: 'Add {{name}} to favourites',
+  remove: 'Remove {{name}} from favourites',
+  vote: 'Vote',
+  voteFor: 'Vote for {{name}}',
+  yourVote: 'Your vote',
+  voteSaved: 'Your vote is for {{name}}',
+  votingOpened: 'Voting is open. Choose your best lights in Favourites.',
+  voting: {
+    notStarted: 'Voting has not opened yet',
+    open: 'Voting is open. You have one vote, and you can change it.',
+    closed: 'Voting has closed',
+    loading: 'Checking the voting…',
+    offline: 'Voting needs a signal',
+    unpublished: 'This trail is no longer open',
+  },
+  openNotice: 'Voting is open. Save your favourite displays as you walk, then vote in Favourites.',
+  winner_one: 'Voted best lights',
+  winner_other: 'Voted joint best lights',
+  voteCount_one: '{{count}} vote',
+  voteCount_other: '{{count}} votes',
+};
