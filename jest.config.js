@@ -10,9 +10,11 @@ const ES_MODULE_PACKAGES = [
   'flatbush',
   'flatqueue',
   'immer',
+  'kdbush',
   'p-limit',
   'react-redux',
   'standard-navigation',
+  'supercluster',
   'uuid',
   'yocto-queue',
 ];
