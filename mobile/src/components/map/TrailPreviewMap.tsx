@@ -1,0 +1,53 @@
+import { measureLine } from '@glimmerlane/core/geo/measuredLine';
+import type { TrailPack } from '@glimmerlane/core/model/pack';
+import type { TrailDetail } from '@glimmerlane/core/model/trail';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBasemap } from './basemap/useBasemap';
+import { createTrailTarget } from './camera/walkTargets';
+import { useLightString } from './lightString/useLightString';
+import { MapCanvas } from './MapCanvas';
+import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
+import { createLitBuildingOverlay, createStopOverlays } from './overlays/stopOverlays';
+
+interface TrailPreviewMapProps {
+  trail: Pick<TrailDetail, 'name' | 'routeGeometry' | 'stops' | 'busyZones'>;
+  /** Supplies the basemap. Without it the basemap is the online one. */
+  pack?: TrailPack;
+}
+
+/** A whole trail with every light on. It takes no touches. */
+export function TrailPreviewMap({ trail, pack }: TrailPreviewMapProps): ReactElement {
+  const { t } = useTranslation();
+  const basemap = useBasemap(pack);
+  const { route, target, groundOverlays, stopOverlays } = useMemo(
+    () => ({
+      route: measureLine(trail.routeGeometry.coordinates),
+      target: createTrailTarget(trail),
+      groundOverlays: [
+        createBusyZoneOverlay(trail.busyZones),
+        createLitBuildingOverlay(trail.stops),
+      ],
+      stopOverlays: createStopOverlays(trail.stops),
+    }),
+    [trail],
+  );
+  const lightString = useLightString({
+    route,
+    activeStartM: 0,
+    activeEndM: route.lengthM,
+    isTwinkling: true,
+  });
+
+  return (
+    <MapCanvas
+      accessibilityLabel={t('map.previewLabel', { name: trail.name })}
+      basemap={basemap}
+      overlays={[...groundOverlays, lightString.overlay, ...stopOverlays]}
+      target={target}
+      isInteractive={false}
+      onCameraChange={lightString.updateCamera}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { isInsideBounds } from '@glimmerlane/core/geo/bounds';
+import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
+import type { Point } from '@glimmerlane/core/geo/projection';
+import type { LngLat } from '@glimmerlane/core/model/geometry';
+import type { Feature, FeatureCollection } from 'geojson';
+import { bulbColors } from '../../../theme/theme';
+import { getMetresPerPixel } from '../camera/mercator';
+import { collectFeatures, createLineFeature, createPointFeature } from '../overlays/features';
+import type { DetailLevel } from './detailLevel';
+import { layOutBulbs, traceWire } from './layOutBulbs';
+
+/** The geometry holds no progress: layers select bulbs by `index`. */
+export interface LightString {
+  data: FeatureCollection;
+  spacingM: number;
+}
+
+export const BULB_SPACING_PX = 20;
+export const TWINKLE_PHASE_COUNT = 4;
+
+/** Seven decimals are about a centimetre, and halve the JSON that crosses to the native map. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7;
+}
+
+/** One point for each bulb, and one line for the wire that leads to it. */
+export function buildLightString(route: MeasuredLine, level: DetailLevel): LightString {
+  function toPosition(point: Point): LngLat {
+    const [lng, lat] = route.projection.unproject(point);
+    return [roundDegrees(lng), roundDegrees(lat)];
+  }
+
+  const [, latitude] = toPosition(route.points[0]);
+  const targetSpacingM = BULB_SPACING_PX * getMetresPerPixel(latitude, level.zoom);
+  const { bulbs, spacingM } = layOutBulbs(route, targetSpacingM);
+
+  const features = bulbs.flatMap(({ point, bearing }, index): Feature[] => {
+    const position = toPosition(point);
+    if (level.clipBounds && !isInsideBounds(position, level.clipBounds)) return [];
+    const colorIndex = index % bulbColors.length;
+    const bulb = createPointFeature(position, {
+      index,
+      part: 'bulb',
+      phase: index % TWINKLE_PHASE_COUNT,
+      color: bulbColors[colorIndex],
+      image: `bulb_${colorIndex}`,
+      bearing: Math.round(bearing),
+    });
+    if (index === 0) return [bulb];
+    const wire = createLineFeature(traceWire(bulbs, index).map(toPosition), {
+      index,
+      part: 'wire',
+    });
+    return [wire, bulb];
+  });
+  return { data: collectFeatures(features), spacingM };
+}

@@ -1,0 +1,21 @@
+/** The basemap stays darker than any bulb, so that only the lights draw the eye. */
+export const mapColors = {
+  land: '#0E1937',
+  green: '#102D38',
+  greenEdge: '#17414A',
+  water: '#0F2E5E',
+  waterEdge: '#1D4A88',
+  building: '#1F2C56',
+  buildingEdge: '#2F4175',
+  shadow: '#070E24',
+  road: '#24345F',
+  mainRoad: '#37447A',
+  path: '#4A5C93',
+  label: '#A9B7DA',
+  litWindow: '#FFB54D',
+  litRoof: '#FFD88A',
+  walkedWire: '#A5843F',
+  activeWire: '#7FD1A8',
+  laterWire: '#3F7468',
+  walker: '#2F86FF',
+} as const;
