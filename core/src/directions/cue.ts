@@ -1,0 +1,59 @@
+import type { BusyZone } from '../model/route';
+import type { Stop } from '../model/stop';
+import type { WayDescription } from '../routing/plannedRoute';
+import type { Manoeuvre, Side } from './manoeuvre';
+
+/** Which way to leave the first stop, where the walker has no direction of travel yet. */
+export interface Departure {
+  kind: 'depart';
+  atRouteM: number;
+  direction: 'straight';
+  bearing: number;
+  /** Where the route leads for someone facing the display; null if the pin is on the street. */
+  sideFacingDisplay: Side | 'behind' | null;
+  way: WayDescription;
+}
+
+export type Step = Departure | Manoeuvre;
+
+interface BaseCue {
+  /** Identifies the cue across regenerated routes. */
+  key: string;
+  atRouteM: number;
+}
+
+export interface InstructionCue extends BaseCue {
+  type: 'instruction';
+  steps: [Step] | [Step, Manoeuvre];
+  /** The stop that the walker reaches between hearing the line and taking its first step. */
+  stopId: string | null;
+  /** True if the line fires before the previous line's last corner. */
+  isFollowOn: boolean;
+}
+
+export interface StopCue extends BaseCue {
+  type: 'stop';
+  stop: Stop;
+  position: 'first' | 'middle' | 'last';
+  /** Null if the pin is on the street, or the direction of arrival is unknown. */
+  side: Side | 'ahead' | null;
+  isFollowOn: boolean;
+}
+
+export interface ComfortCue extends BaseCue {
+  type: 'comfort';
+  way: WayDescription;
+}
+
+interface BusyRoadCue extends BaseCue {
+  type: 'busyRoad';
+  zoneKind: BusyZone['kind'];
+}
+
+interface FinishCue extends BaseCue {
+  type: 'finish';
+  hasMagicWord: boolean;
+}
+
+/** Something to say at a point of the route, before a guide puts it into words. */
+export type Cue = InstructionCue | StopCue | ComfortCue | BusyRoadCue | FinishCue;

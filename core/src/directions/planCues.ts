@@ -1,0 +1,130 @@
+import { getPointAt } from '../geo/measuredLine';
+import type { Stop } from '../model/stop';
+import type { PlannedRoute } from '../routing/plannedRoute';
+import { createCourse, getWayAfter, toCourseDistance } from './course';
+import type { Course } from './course';
+import type { ComfortCue, Cue, InstructionCue, Step, StopCue } from './cue';
+import { findManoeuvres } from './findManoeuvres';
+import { findStopBetween, joinSteps, STOP_AT_CORNER_M } from './joinSteps';
+import { describeDeparture, findDisplaySide } from './locateDisplay';
+import { ANNOUNCEMENT_DISTANCE_M } from './manoeuvre';
+import { getCompassPoint } from './wordSteps';
+
+/** The distance walked while a stop is announced. */
+const STOP_ANNOUNCEMENT_M = 8;
+const MIN_LINE_SPACING_M = 0.5;
+const MAX_SILENT_DISTANCE_M = 180;
+
+/** The position to about a metre, which other changes to the route leave unchanged. */
+function formatPosition(course: Course, atRouteM: number): string {
+  const point = getPointAt(course.line, toCourseDistance(course, atRouteM));
+  // The offset keeps OpenStreetMap's seven-decimal coordinates away from a rounding boundary.
+  return course.line.projection
+    .unproject(point)
+    .map(degrees => (degrees + 5e-8).toFixed(5))
+    .join(',');
+}
+
+function createInstructionKey(course: Course, [first, second]: InstructionCue['steps']): string {
+  const bearing = first.kind === 'depart' ? first.bearing : first.approachBearing;
+  const directions = second ? `${first.direction}+${second.direction}` : first.direction;
+  return `turn:${formatPosition(course, first.atRouteM)}:${getCompassPoint(bearing)}:${directions}`;
+}
+
+/** Whether a line at `atRouteM` fires before the walker has taken `step`. */
+function firesBeforeStep(atRouteM: number, step: Step | undefined): boolean {
+  return (
+    step !== undefined &&
+    step.kind !== 'depart' &&
+    atRouteM - ANNOUNCEMENT_DISTANCE_M < step.atRouteM
+  );
+}
+
+function planInstructions(route: PlannedRoute, course: Course): InstructionCue[] {
+  const departure = describeDeparture(course, route.stops[0]);
+  const groups = joinSteps(departure, findManoeuvres(route), route.stops);
+  return groups.map((steps, index) => {
+    const cornerM = steps[0].atRouteM;
+    const previousStep = groups[index - 1]?.at(-1);
+    const heardFromM = Math.max(
+      previousStep?.atRouteM ?? -Infinity,
+      cornerM - ANNOUNCEMENT_DISTANCE_M,
+    );
+    return {
+      type: 'instruction',
+      key: createInstructionKey(course, steps),
+      // The departure sorts after the first stop's announcement.
+      atRouteM: Math.max(cornerM, MIN_LINE_SPACING_M),
+      steps,
+      stopId: findStopBetween(route.stops, heardFromM, cornerM)?.stopId ?? null,
+      isFollowOn: firesBeforeStep(cornerM, previousStep),
+    };
+  });
+}
+
+function getStopPosition(index: number, stopCount: number): StopCue['position'] {
+  if (index === 0) return 'first';
+  return index === stopCount - 1 ? 'last' : 'middle';
+}
+
+function planStops(
+  route: PlannedRoute,
+  course: Course,
+  stops: Stop[],
+  instructions: InstructionCue[],
+): StopCue[] {
+  return route.stops.map((routeStop, index) => {
+    const stop = stops.find(({ id }) => id === routeStop.stopId);
+    if (!stop) throw new Error(`The route's stop ${routeStop.stopId} is missing from stops`);
+    const isBeforeStop = ({ steps }: InstructionCue): boolean =>
+      steps[0].atRouteM + STOP_AT_CORNER_M < routeStop.atRouteM;
+    const previous = instructions.findLast(isBeforeStop);
+    const next = instructions.find(instruction => !isBeforeStop(instruction));
+    // A turn interrupts a stop's announcement, so the announcement moves clear of the next turn.
+    const atRouteM = Math.max(
+      Math.min(routeStop.atRouteM, (next?.atRouteM ?? Infinity) - STOP_ANNOUNCEMENT_M),
+      previous ? previous.atRouteM + MIN_LINE_SPACING_M : 0,
+    );
+    return {
+      type: 'stop',
+      key: `stop:${stop.id}`,
+      atRouteM,
+      stop,
+      position: getStopPosition(index, route.stops.length),
+      side: findDisplaySide(course, routeStop),
+      isFollowOn: firesBeforeStep(atRouteM, previous?.steps.at(-1)),
+    };
+  });
+}
+
+/** Divides each long gap between `cues` into equal parts. */
+function planComfort(course: Course, cues: Cue[]): ComfortCue[] {
+  const distancesM = cues.map(cue => cue.atRouteM).sort((first, second) => first - second);
+  return distancesM.slice(1).flatMap((endM, gapIndex) => {
+    const startM = distancesM[gapIndex];
+    const partCount = Math.ceil((endM - startM) / MAX_SILENT_DISTANCE_M);
+    return Array.from({ length: partCount - 1 }, (_, index) => {
+      const atRouteM = startM + ((index + 1) * (endM - startM)) / partCount;
+      const way = getWayAfter(course, toCourseDistance(course, atRouteM));
+      return { type: 'comfort', key: `comfort:${formatPosition(course, atRouteM)}`, atRouteM, way };
+    });
+  });
+}
+
+/** Everything there is to say along a route, in route order. */
+export function planCues(route: PlannedRoute, stops: Stop[]): Cue[] {
+  const course = createCourse(route);
+  const instructions = planInstructions(route, course);
+  const guidance = [...planStops(route, course, stops, instructions), ...instructions];
+  const busyRoads = route.busyZones.map(({ kind, startM }): Cue => ({
+    type: 'busyRoad',
+    key: `busy:${formatPosition(course, startM)}:${kind}`,
+    atRouteM: startM,
+    zoneKind: kind,
+  }));
+  const hasMagicWord = stops.some(stop => stop.letterIndex !== null);
+  const finish: Cue = { type: 'finish', key: 'finish', atRouteM: route.lengthM, hasMagicWord };
+  return [...busyRoads, ...guidance, ...planComfort(course, guidance), finish].sort(
+    (first, second) => first.atRouteM - second.atRouteM,
+  );
+}
