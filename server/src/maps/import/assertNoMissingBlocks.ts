@@ -1,0 +1,26 @@
+import type pg from 'pg';
+import { MapFileError } from '../osm/MapFileError';
+
+/** OpenStreetMap holds a few stray elements that nothing refers to. */
+const MAX_ORPHAN_SHARE = 0.001;
+
+/**
+ * PBF has no end marker, so a file cut between two blocks still parses. Its blocks hold nodes,
+ * then ways, then relations, and an element without tags exists only as part of a later one. Call
+ * this for a file without relations: its untagged ways and unused untagged nodes reveal the cut.
+ */
+export async function assertNoMissingBlocks(client: pg.PoolClient): Promise<void> {
+  const { rows } = await client.query<{ orphanShare: number | null }>(`
+    SELECT greatest(
+      (SELECT avg((NOT has_tags)::int) FROM import_ways),
+      (SELECT avg((NOT has_tags AND used.id IS NULL)::int)
+       FROM import_nodes node
+       LEFT JOIN (SELECT DISTINCT unnest(node_ids) AS id FROM import_ways) used USING (id))
+    )::double precision AS "orphanShare"
+  `);
+  if ((rows[0].orphanShare ?? 0) > MAX_ORPHAN_SHARE) {
+    throw new MapFileError(
+      'the PBF data is truncated: its last ways or its relations are missing. Download it again.',
+    );
+  }
+}
