@@ -1,0 +1,68 @@
+import anyAscii from 'any-ascii';
+
+const MAX_SENTENCE_LENGTH = 240;
+const SENTENCE_CHUNK_PATTERN = new RegExp(
+  `\\S.{0,${MAX_SENTENCE_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_SENTENCE_LENGTH}}`,
+  'g',
+);
+
+const ABBREVIATIONS: Record<string, string> = {
+  Ave: 'Avenue',
+  Blvd: 'Boulevard',
+  Cl: 'Close',
+  Cres: 'Crescent',
+  Ct: 'Court',
+  Dr: 'Drive',
+  Gdns: 'Gardens',
+  Ln: 'Lane',
+  Pl: 'Place',
+  Rd: 'Road',
+  Sq: 'Square',
+  St: 'Street',
+  Xmas: 'Christmas',
+};
+const ABBREVIATION_PATTERN = new RegExp(`\\b(${Object.keys(ABBREVIATIONS).join('|')})\\b`, 'g');
+
+function spellRoadNumber(roadNumber: string): string {
+  // A lone "A" would be read as the article.
+  return [...roadNumber].join(' ').replace(/^A/, 'Ay');
+}
+
+/** Rewrites `text` as the words to say. Emoji and markup characters are dropped. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/[‘’]/g, "'")
+    .replace(/…/g, '.')
+    .replace(/\s[-–]\s|—/g, ', ')
+    .replace(/&/g, ' and ')
+    .replace(/£(\d+)\.(\d\d)\b/g, '£$1 $2')
+    .replace(/£(\d+(?:,\d{3})*)/g, (_, amount) => (amount === '1' ? '1 pound' : `${amount} pounds`))
+    .replace(/(?:\bNo\.?\s?|#)(?=\d)/g, 'number ')
+    .replace(/(\d)\s?km\b/g, '$1 kilometers')
+    .replace(/(\d)\s?m\b/g, '$1 meters')
+    .replace(/metre(s?)\b/g, 'meter$1')
+    .replace(/\b[ABM]\d{1,4}\b/g, spellRoadNumber)
+    .replace(/\bho(?:[\s-]+ho\b)+/gi, laugh => laugh.split(/[\s-]+/).join(', '))
+    .replace(/\b(Mrs?|Ms)\./g, '$1')
+    .replace(/(?<!\p{Lu}\p{L}+ )\bSt\.(?= \p{Lu})|\bSt(?= \p{Lu})/gu, 'Saint')
+    .replace(/(?<!\p{Lu}\p{L}+ )\bDr\.(?= \p{Lu})|\bDr(?= \p{Lu})/gu, 'Doctor')
+    .replace(ABBREVIATION_PATTERN, abbreviation => ABBREVIATIONS[abbreviation])
+    .replace(/(?<=[\p{L}\p{N}]) *\n\s*\n/gu, '. ')
+    .replace(/[^\p{L}\p{Mn}\p{Mc}\p{N}.,!?;:'%$-]|\p{Variation_Selector}/gu, ' ')
+    .replace(/ +/g, ' ')
+    .replace(/ (?=[.,!?;:])/g, '')
+    .trim();
+}
+
+/** The built-in synthesiser reads ASCII only. */
+export function transliterateText(text: string): string {
+  return anyAscii(text);
+}
+
+/** Splits normalised text into units of synthesis, leaving out those with no letter or digit. */
+export function splitSentences(text: string): string[] {
+  return text
+    .split(/(?<=[.!?]'?)(?<!\b\p{Lu}\.) (?!\p{Ll})/u)
+    .flatMap(sentence => sentence.match(SENTENCE_CHUNK_PATTERN) ?? [])
+    .filter(sentence => /[\p{L}\p{N}]/u.test(sentence));
+}

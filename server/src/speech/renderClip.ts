@@ -1,0 +1,14 @@
+import type { Guide } from '@glimmerlane/core/model/guide';
+import { runFlite } from './flite';
+import { masterSpeech } from './masterSpeech';
+import { encodeMp3 } from './mp3';
+import { decodeWav } from './waveform';
+
+/** Text for the built-in synthesiser, or a WAV file that `SPEECH_COMMAND` produced. */
+export type RenderTask = { guide: Guide; text: string } | { wavBytes: Uint8Array };
+
+/** The worker threads' task. Returns an MP3 file. */
+export async function renderClip(task: RenderTask): Promise<Uint8Array> {
+  const wavBytes = 'wavBytes' in task ? task.wavBytes : await runFlite(task.guide, task.text);
+  return encodeMp3(masterSpeech(decodeWav(wavBytes)));
+}
