@@ -1,7 +1,15 @@
 import type { Camera } from '@glimmerlane/mobile/src/device/camera/Camera';
 import { simulator } from '../../simulator/simulator';
+import { BrowserCodeScanner } from './BrowserCodeScanner';
+import { BrowserViewfinder } from './BrowserViewfinder';
+
+function hasPermission(): boolean {
+  return simulator.conditions.getState().isCameraAllowed;
+}
 
 export const browserCamera: Camera = {
-  requestPermission: async () => simulator.conditions.getState().isCameraAllowed,
-  CodeScanner: () => null,
+  hasPermission,
+  requestPermission: async () => hasPermission(),
+  CodeScanner: BrowserCodeScanner,
+  Viewfinder: BrowserViewfinder,
 };

@@ -1,5 +1,30 @@
+import displayFontDataUrl from '@expo-google-fonts/comfortaa/700Bold/Comfortaa_700Bold.ttf?inline';
 import type { ImageProcessor } from '@glimmerlane/mobile/src/device/imaging/ImageProcessor';
+import { fonts } from '@glimmerlane/mobile/src/theme/theme';
+import { domToCanvas } from 'modern-screenshot';
+import { BrowserRemoteImage } from './BrowserRemoteImage';
+import { drawToCanvas, encodeJpeg, fetchBlob } from './canvas';
+
+// A capture is drawn as a self-contained SVG image, which cannot use the page's fonts.
+const FONT_CSS = `@font-face { font-family: "${fonts.display}"; src: url(${displayFontDataUrl}); }`;
 
 export const browserImageProcessor: ImageProcessor = {
-  resizeImage: () => Promise.reject(new Error('resizeImage is not implemented')),
+  async resizeImage(uri, longEdgePx, quality) {
+    const bitmap = await createImageBitmap(await fetchBlob(uri));
+    const scale = Math.min(1, longEdgePx / Math.max(bitmap.width, bitmap.height));
+    const width = Math.round(bitmap.width * scale);
+    const height = Math.round(bitmap.height * scale);
+    const blob = await encodeJpeg(drawToCanvas(bitmap, width, height).canvas, quality / 100);
+    return { uri: URL.createObjectURL(blob), width, height, byteCount: blob.size };
+  },
+  async captureView(view) {
+    // react-native-web's views are DOM elements.
+    const canvas = await domToCanvas(view as unknown as HTMLElement, {
+      scale: devicePixelRatio,
+      font: { cssText: FONT_CSS },
+    });
+    return URL.createObjectURL(await encodeJpeg(canvas, 1));
+  },
+  removeTemporaryImage: async uri => URL.revokeObjectURL(uri),
+  RemoteImage: BrowserRemoteImage,
 };
