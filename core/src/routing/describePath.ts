@@ -1,0 +1,82 @@
+import { interpolatePoint, measureBearing } from '../geo/plane';
+import type { PathJunction, PathSection, StreetPath, WayDescription } from './plannedRoute';
+import { findAdjacentStreetName } from './roadside';
+import { getOtherNode } from './streetGraph';
+import type { StreetGraph, StreetNode, StreetSegment } from './streetGraph';
+import type { MeasuredStep, TracedPath } from './tracePath';
+
+const BRANCH_BEARING_DISTANCE_M = 15;
+
+function describeSegment(graph: StreetGraph, segment: StreetSegment): WayDescription {
+  const { kind, name, isBridge, isRoundabout } = segment.way;
+  const isUnnamedPavement = kind === 'pavement' && name === null;
+  return {
+    kind,
+    name: isUnnamedPavement ? findAdjacentStreetName(graph, segment) : name,
+    isBridge,
+    isRoundabout,
+  };
+}
+
+function isSameDescription(first: WayDescription, second: WayDescription): boolean {
+  return (
+    first.kind === second.kind &&
+    first.name === second.name &&
+    first.isBridge === second.isBridge &&
+    first.isRoundabout === second.isRoundabout
+  );
+}
+
+function listSections(graph: StreetGraph, steps: MeasuredStep[]): PathSection[] {
+  const sections: PathSection[] = [];
+  for (const { step, startM, endM } of steps) {
+    const description = describeSegment(graph, step.segment);
+    const lastSection = sections.at(-1);
+    if (lastSection && isSameDescription(lastSection, description)) lastSection.endM = endM;
+    else sections.push({ ...description, startM, endM });
+  }
+  return sections;
+}
+
+/** Follows the branch past bends, as far as its next junction at most. */
+function measureBranchBearing(junction: StreetNode, firstSegment: StreetSegment): number {
+  let node = junction;
+  let segment = firstSegment;
+  let remainingM = BRANCH_BEARING_DISTANCE_M;
+  while (segment.lengthM < remainingM && getOtherNode(segment, node).segments.length === 2) {
+    remainingM -= segment.lengthM;
+    node = getOtherNode(segment, node);
+    segment = node.segments[0] === segment ? node.segments[1] : node.segments[0];
+  }
+  const fraction = Math.min(1, remainingM / segment.lengthM);
+  const point = interpolatePoint(node.point, getOtherNode(segment, node).point, fraction);
+  return measureBearing(junction.point, point);
+}
+
+function listJunctions(graph: StreetGraph, steps: MeasuredStep[]): PathJunction[] {
+  const junctions: PathJunction[] = [];
+  for (let index = 1; index < steps.length; index++) {
+    const arrival = steps[index - 1].step;
+    const departure = steps[index].step;
+    if (arrival.segment === departure.segment) continue;
+    const node = arrival.fraction < 0.5 ? arrival.segment.start : arrival.segment.end;
+    const otherBranches = node.segments
+      .filter(segment => segment !== arrival.segment && segment !== departure.segment)
+      .map(segment => ({
+        ...describeSegment(graph, segment),
+        bearing: measureBranchBearing(node, segment),
+      }));
+    if (otherBranches.length > 0) junctions.push({ atRouteM: steps[index].startM, otherBranches });
+  }
+  return junctions;
+}
+
+export function describePath(graph: StreetGraph, path: TracedPath): StreetPath {
+  const nonEmptySteps = path.steps.filter(({ startM, endM }) => endM > startM);
+  return {
+    coordinates: path.coordinates,
+    lengthM: path.line.lengthM,
+    sections: listSections(graph, nonEmptySteps.length > 0 ? nonEmptySteps : [path.steps[0]]),
+    junctions: listJunctions(graph, nonEmptySteps),
+  };
+}

@@ -1,0 +1,25 @@
+import { isInsideBounds } from '../geo/bounds';
+import type { LngLat } from '../model/geometry';
+import { describePath } from './describePath';
+import type { StreetPath } from './plannedRoute';
+import { createInitialSteps, searchPaths } from './searchPaths';
+import { findNearestWay, getComponent } from './snapping';
+import type { StreetGraph } from './streetGraph';
+import { tracePath } from './tracePath';
+
+/**
+ * The walk from the way nearest to `from` to whichever of `targets` is cheapest to reach.
+ * Null if `from` is outside the graph's area or far from every way that leads to a target.
+ */
+export function findDetour(graph: StreetGraph, from: LngLat, targets: LngLat[]): StreetPath | null {
+  if (!isInsideBounds(from, graph.bounds)) return null;
+  const targetPositions = targets
+    .map(target => findNearestWay(graph, target))
+    .filter(position => position !== null);
+  const component = targetPositions.length === 0 ? null : getComponent(targetPositions[0].segment);
+  const origin = component && findNearestWay(graph, from, component);
+  if (origin === null) return null;
+
+  const arrival = searchPaths(graph, createInitialSteps(origin), targetPositions).next().value;
+  return arrival === undefined ? null : describePath(graph, tracePath(graph, arrival));
+}

@@ -1,0 +1,63 @@
+import type { Bounds, LatLng } from '@glimmerlane/core/model/geometry';
+import type { Place } from '@glimmerlane/core/model/trail';
+import { normalizeName } from '@glimmerlane/core/routing/normalizeName';
+import type { Queryable } from '../database/pool';
+
+const MAX_RESULT_COUNT = 10;
+/** A street is many ways. Only this many of the best are given a locality and merged. */
+const MAX_CANDIDATE_COUNT = 100;
+/** In Web Mercator metres. */
+const MAX_LOCALITY_DISTANCE = 15_000;
+
+/** Settlements and streets with a word that starts with `text`, best match first. */
+export async function searchPlaces(db: Queryable, text: string): Promise<Place[]> {
+  // Normalising also removes LIKE's wildcards.
+  const searchName = normalizeName(text);
+  if (searchName === '') return [];
+  const { rows } = await db.query<Place>(
+    `WITH candidates AS (
+       SELECT id, name, search_name, geometry, layer <> 'places' AS is_street,
+              CASE WHEN search_name = $1 THEN 0 WHEN search_name LIKE $1 || '%' THEN 1 ELSE 2 END
+                AS rank
+       FROM map_features
+       WHERE search_name LIKE $1 || '%' OR search_name LIKE '% ' || $1 || '%'
+       ORDER BY rank, is_street, search_name, id
+       LIMIT $2
+     ), merged AS (
+       SELECT DISTINCT ON (rank, is_street, search_name, locality) *, (
+         SELECT place.name FROM map_features place
+         WHERE place.layer = 'places' AND place.class <> 'neighbourhood'
+           AND (candidate.is_street OR place.class IN ('city', 'town'))
+           AND place.name <> candidate.name
+           AND place.geometry && ST_Expand(candidate.geometry, $3)
+         ORDER BY place.geometry <-> candidate.geometry
+         LIMIT 1
+       ) AS locality
+       FROM candidates candidate
+       ORDER BY rank, is_street, search_name, locality, ST_Length(geometry) DESC
+       LIMIT $4
+     )
+     SELECT name, CASE WHEN is_street THEN 'street' ELSE 'settlement' END AS kind, locality,
+            json_build_object('lat', ST_Y(centre), 'lng', ST_X(centre)) AS centre
+     FROM merged, ST_Transform(ST_ClosestPoint(geometry, ST_Centroid(geometry)), 4326) centre
+     ORDER BY rank, is_street, search_name, locality`,
+    [searchName, MAX_CANDIDATE_COUNT, MAX_LOCALITY_DISTANCE, MAX_RESULT_COUNT],
+  );
+  return rows;
+}
+
+/** The area imported most recently; null before the first import. */
+export async function getMapBounds(db: Queryable): Promise<Bounds | null> {
+  const { rows } = await db.query<{ bounds: Bounds }>(
+    'SELECT ARRAY[west, south, east, north] AS bounds FROM map_areas ORDER BY imported_at DESC LIMIT 1',
+  );
+  return rows[0]?.bounds ?? null;
+}
+
+export async function isInImportedArea(db: Queryable, { lng, lat }: LatLng): Promise<boolean> {
+  const { rowCount } = await db.query(
+    'SELECT FROM map_areas WHERE $1 BETWEEN west AND east AND $2 BETWEEN south AND north LIMIT 1',
+    [lng, lat],
+  );
+  return rowCount === 1;
+}
