@@ -7,7 +7,7 @@ import { FLITE_VOICES } from './flite';
 import { getMp3DurationMs, MP3_FORMAT } from './mp3';
 import { normalizeText, splitSentences, transliterateText } from './normalizeText';
 import type { RenderTask } from './renderClip';
-import { getCachePath, readThroughCache } from './sentenceCache';
+import { createSentenceCache } from './sentenceCache';
 import { runSpeechCommand } from './speechCommand';
 
 export interface SpeechSettings {
@@ -44,6 +44,7 @@ export function createSpeechService({
   speechCommand,
   commandTimeoutMs = DEFAULT_COMMAND_TIMEOUT_MS,
 }: SpeechSettings): SpeechService {
+  const readThroughCache = createSentenceCache(mediaDirectory);
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const queue = new PQueue({ concurrency: threadCount });
   const threadPool = new Piscina<RenderTask, Uint8Array>({
@@ -67,8 +68,7 @@ export function createSpeechService({
 
   function loadSentence(guide: Guide, text: string, priority: SpeechPriority): Promise<Buffer> {
     const voice = speechCommand || FLITE_VOICES[guide];
-    const cachePath = getCachePath(mediaDirectory, [CACHE_VERSION, MP3_FORMAT, voice, guide, text]);
-    return readThroughCache(cachePath, () =>
+    return readThroughCache([CACHE_VERSION, MP3_FORMAT, voice, guide, text], () =>
       queue.add(async () => Buffer.from(await threadPool.run(await createTask(guide, text))), {
         priority: QUEUE_PRIORITIES[priority],
         throwOnTimeout: true,

@@ -3,17 +3,16 @@ import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
-/** `key` holds every input that changes the audio. */
-export function getCachePath(mediaDirectory: string, key: unknown): string {
-  const hash = createHash('sha256').update(JSON.stringify(key)).digest('hex');
-  return join(mediaDirectory, 'speech', hash.slice(0, 2), `${hash}.mp3`);
+type Render = () => Promise<Buffer>;
+
+/** `key` holds every input that changes the audio. `render` runs only on a cache miss. */
+export type SentenceCache = (key: unknown, render: Render) => Promise<Buffer>;
+
+export function getSpeechCacheDirectory(mediaDirectory: string): string {
+  return join(mediaDirectory, 'speech');
 }
 
-/** Writes are atomic, so processes that share the directory never read a partial file. */
-export async function readThroughCache(
-  cachePath: string,
-  render: () => Promise<Buffer>,
-): Promise<Buffer> {
+async function readOrRender(cachePath: string, render: Render): Promise<Buffer> {
   try {
     return await readFile(cachePath);
   } catch (error) {
@@ -23,4 +22,23 @@ export async function readThroughCache(
   await mkdir(dirname(cachePath), { recursive: true });
   await writeFileAtomic(cachePath, mp3);
   return mp3;
+}
+
+/** Writes are atomic, so processes that share the directory never read a partial file. */
+export function createSentenceCache(mediaDirectory: string): SentenceCache {
+  const pendingReads = new Map<string, Promise<Buffer>>();
+
+  return (key, render) => {
+    const hash = createHash('sha256').update(JSON.stringify(key)).digest('hex');
+    const cachePath = join(
+      getSpeechCacheDirectory(mediaDirectory),
+      hash.slice(0, 2),
+      `${hash}.mp3`,
+    );
+    const read =
+      pendingReads.get(hash) ??
+      readOrRender(cachePath, render).finally(() => pendingReads.delete(hash));
+    pendingReads.set(hash, read);
+    return read;
+  };
 }

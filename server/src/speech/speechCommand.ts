@@ -36,6 +36,7 @@ export async function runSpeechCommand(
     const { stdout } = await execa(program, programArguments, {
       input: `${text}\n`,
       encoding: 'buffer',
+      stripFinalNewline: false,
       timeout: timeoutMs,
       killSignal: 'SIGKILL',
     });
