@@ -12,7 +12,7 @@ export function createRouteOutline(coordinates: LngLat[]): LngLat[] {
     return { x, y, position };
   });
   for (let toleranceM = 1; vertices.length > MAX_OUTLINE_POINT_COUNT; toleranceM *= 1.3) {
-    vertices = simplify(vertices, toleranceM, true);
+    vertices = simplify(vertices, toleranceM, true) as typeof vertices;
   }
   return vertices.map(vertex => vertex.position);
 }
