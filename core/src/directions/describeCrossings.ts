@@ -32,7 +32,7 @@ export function findCrossedRoad(
 /** The manoeuvres where a footway crosses roads from kerb to kerb; empty if it crosses none. */
 export function describeCrossings(course: Course, intersection: Intersection): Manoeuvre[] {
   const manoeuvres: Manoeuvre[] = [];
-  let { approachBearing } = intersection;
+  let { approachBearing, approachWay } = intersection;
 
   for (const { atRouteM, otherBranches } of intersection.nodes) {
     const wayBefore = getWayBefore(course, atRouteM);
@@ -51,15 +51,30 @@ export function describeCrossings(course: Course, intersection: Intersection): M
     // The second carriageway of a divided road is part of the same crossing.
     if (isFirst || direction !== 'straight') {
       const kerbM = isFirst ? intersection.startM : atRouteM;
-      manoeuvres.push({ kind: 'cross', atRouteM: kerbM, direction, approachBearing, way: road });
+      manoeuvres.push({
+        kind: 'cross',
+        atRouteM: kerbM,
+        direction,
+        approachBearing,
+        approachWay,
+        way: road,
+      });
     }
     approachBearing = bearing;
+    approachWay = wayAfter;
   }
 
   const direction = classifyKerbAngle(approachBearing, intersection.exitBearing);
   if (manoeuvres.length > 0 && direction !== 'straight') {
     const { endM, exitWay } = intersection;
-    manoeuvres.push({ kind: 'turn', atRouteM: endM, direction, approachBearing, way: exitWay });
+    manoeuvres.push({
+      kind: 'turn',
+      atRouteM: endM,
+      direction,
+      approachBearing,
+      approachWay,
+      way: exitWay,
+    });
   }
   return manoeuvres;
 }

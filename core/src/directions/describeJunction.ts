@@ -73,9 +73,8 @@ function decideTurn(view: JunctionView): Decision | null {
     return view.hasBranchAhead ? { kind: 'bend', direction } : null;
   }
   if (isRoadside(view.approachWay) && isRoadside(view.exitWay)) {
-    return Math.abs(view.exitAngle) >= MIN_PAVEMENT_TURN_DEG || view.hasBranchAhead
-      ? { kind: 'bend', direction }
-      : null;
+    if (Math.abs(view.exitAngle) < MIN_PAVEMENT_TURN_DEG && !view.hasBranchAhead) return null;
+    if (view.approachWay.name === view.exitWay.name) return { kind: 'bend', direction };
   }
   return { kind: 'turn', direction };
 }
@@ -125,6 +124,5 @@ export function describeJunction(intersection: Intersection): Manoeuvre | null {
   const decision =
     Math.abs(view.exitAngle) >= MIN_TURN_DEG ? decideTurn(view) : decideStraightOn(view);
   if (!decision) return null;
-  const isSameName = haveSameName(approachWay, exitWay);
-  return { atRouteM: startM, approachBearing, way: exitWay, isSameName, ...decision };
+  return { atRouteM: startM, approachBearing, approachWay, way: exitWay, ...decision };
 }

@@ -4,6 +4,7 @@ import {
   createCourse,
   findReversals,
   getWayAfter,
+  getWayBefore,
   measureBearingBetween,
   toRouteDistance,
 } from './course';
@@ -28,6 +29,7 @@ function describeReversals(course: Course): Manoeuvre[] {
     atRouteM,
     direction: 'uTurn',
     approachBearing: measureBearingBetween(course.line, atRouteM - 1, atRouteM),
+    approachWay: getWayBefore(course, atRouteM),
     way: getWayAfter(course, atRouteM),
   }));
 }

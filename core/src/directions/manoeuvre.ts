@@ -28,10 +28,9 @@ export interface Manoeuvre {
   atRouteM: number;
   direction: TurnDirection;
   approachBearing: number;
+  approachWay: WayDescription;
   /** The way taken; for `cross`, the road crossed. */
   way: WayDescription;
-  /** True if `way` has the name of the way arrived on. */
-  isSameName?: boolean;
   /** Turnings on the same side that the walker passes between the announcement and the corner. */
   earlierTurningCount?: number;
 }

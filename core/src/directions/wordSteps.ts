@@ -2,7 +2,7 @@ import type { WayDescription, WayKind } from '../routing/plannedRoute';
 import type { Departure, InstructionCue, Step } from './cue';
 import { getSide } from './manoeuvre';
 import type { Manoeuvre } from './manoeuvre';
-import { isRoadside } from './ways';
+import { haveSameName, isRoad } from './ways';
 
 /** `named` uses street names, `described` only kinds of way, and `brief` at most four words. */
 type Detail = 'named' | 'described' | 'brief';
@@ -47,19 +47,30 @@ export function getCompassPoint(bearing: number): string {
 
 function nameWay(way: WayDescription, detail: Detail): string {
   if (way.isRoundabout) return 'the roundabout';
-  if (way.kind === 'steps' || isRoadside(way)) return WAY_NOUNS[way.kind];
-  if (detail === 'named' && way.name) return way.name;
-  return way.isBridge ? 'the bridge' : WAY_NOUNS[way.kind];
+  const isNameUseful = detail === 'named' && way.kind !== 'steps' && way.kind !== 'crossing';
+  if (isNameUseful && way.name) return way.name;
+  return way.isBridge && way.kind !== 'steps' ? 'the bridge' : WAY_NOUNS[way.kind];
 }
 
-function wordTarget({ way, isSameName }: Manoeuvre, detail: Detail): string {
+/** Empty where the way taken looks no different from the way arrived on. */
+function wordTarget({ way, approachWay }: Manoeuvre, detail: Detail): string {
   if (detail === 'brief') return '';
   const noun = nameWay(way, detail);
-  if (way.isRoundabout) return ` at ${noun}`;
-  if (way.kind === 'steps') return ` and take ${noun}`;
-  if (way.kind === 'pavement') return ` along ${noun}`;
-  if (noun === way.name) return isSameName ? ` to stay on ${noun}` : ` into ${noun}`;
-  return way.isBridge ? ` over ${noun}` : ` onto ${noun}`;
+  if (way.isRoundabout) return `at ${noun}`;
+  if (way.kind === 'steps') return `and take ${noun}`;
+  if (noun === way.name)
+    return haveSameName(way, approachWay) ? `to stay on ${noun}` : `into ${noun}`;
+  if (way.isBridge) return `over ${noun}`;
+  const isSameKind =
+    way.kind === approachWay.kind || (way.kind === 'street' && isRoad(approachWay));
+  return isSameKind ? '' : `along ${noun}`;
+}
+
+/** `landmark` is a phrase such as "at the fork". */
+function appendTarget(action: string, step: Manoeuvre, detail: Detail, landmark = ''): string {
+  const isLandmarkUseful = detail !== 'brief' && !step.way.isRoundabout;
+  const phrases = [isLandmarkUseful ? landmark : '', wordTarget(step, detail)];
+  return `${action} ${phrases.filter(Boolean).join(', ')}`.trimEnd();
 }
 
 function wordTurn({ direction, earlierTurningCount = 0 }: Manoeuvre): string {
@@ -71,11 +82,14 @@ function wordTurn({ direction, earlierTurningCount = 0 }: Manoeuvre): string {
   return `turn ${side}`;
 }
 
-function wordCrossing({ direction, way }: Manoeuvre, detail: Detail): string {
+function wordCrossing({ direction, way, approachWay }: Manoeuvre, detail: Detail): string {
   const side = getSide(direction);
-  if (detail === 'brief') return side ? `cross to your ${side}` : 'cross the road';
+  if (detail === 'brief') return side ? `cross to your ${side}` : 'go straight across';
   const road = nameWay({ ...way, isBridge: false, isRoundabout: false }, detail);
-  return side ? `turn ${side} to cross ${road}` : `go straight across ${road}`;
+  if (side) return `turn ${side} to cross ${road}`;
+  // To someone walking along a road, "the road" would mean that one.
+  if (isRoad(approachWay) && road !== way.name) return 'go straight on at the crossroads';
+  return `go straight on, across ${road}`;
 }
 
 function wordDeparture({ sideFacingDisplay, bearing, way }: Departure, detail: Detail): string {
@@ -86,7 +100,6 @@ function wordDeparture({ sideFacingDisplay, bearing, way }: Departure, detail: D
 }
 
 function wordStep(step: Step, detail: Detail): string {
-  const isBrief = detail === 'brief';
   switch (step.kind) {
     case 'depart':
       return wordDeparture(step, detail);
@@ -95,16 +108,24 @@ function wordStep(step: Step, detail: Detail): string {
     case 'cross':
       return wordCrossing(step, detail);
     case 'continue':
-      return `go straight on${wordTarget(step, detail).replace(' onto ', ' along ')}`;
+      return appendTarget('go straight on', step, detail);
     case 'bend':
-      return isBrief ? wordTurn(step) : `${wordTurn(step)}, following ${nameWay(step.way, detail)}`;
+      return detail === 'brief'
+        ? wordTurn(step)
+        : `${wordTurn(step)}, following ${nameWay(step.way, detail)}`;
     case 'fork':
-      return `keep ${getSide(step.direction)}${isBrief || step.way.isRoundabout ? '' : ' at the fork'}${wordTarget(step, detail)}`;
+      return appendTarget(`keep ${getSide(step.direction)}`, step, detail, 'at the fork');
     case 'tJunction':
-      return `${wordTurn(step)}${isBrief || step.way.isRoundabout ? '' : ' at the end'}${wordTarget(step, detail)}`;
+      return appendTarget(wordTurn(step), step, detail, 'at the end');
     case 'turn':
-      return `${wordTurn(step)}${wordTarget(step, detail)}`;
+      return appendTarget(wordTurn(step), step, detail);
   }
+}
+
+function wordSecondStep(step: Manoeuvre, detail: Detail): string {
+  if (step.kind !== 'continue') return wordStep(step, detail);
+  if (step.way.kind === 'steps') return 'take the steps ahead';
+  return detail === 'brief' ? wordStep(step, detail) : `follow ${nameWay(step.way, detail)} ahead`;
 }
 
 function wordFirstStep(
@@ -124,7 +145,9 @@ export function wordInstruction(cue: InstructionCue): string[] {
   const secondStep = cue.steps[1];
   return DETAIL_PAIRS.map(([firstDetail, secondDetail]) => {
     const firstClause = wordFirstStep(cue, firstDetail);
-    return secondStep ? `${firstClause}, then ${wordStep(secondStep, secondDetail)}` : firstClause;
+    return secondStep
+      ? `${firstClause}, then ${wordSecondStep(secondStep, secondDetail)}`
+      : firstClause;
   });
 }
 

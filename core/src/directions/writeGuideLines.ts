@@ -2,57 +2,32 @@ import { GUIDES } from '../model/guide';
 import type { GuideLine } from '../model/guide';
 import type { Stop } from '../model/stop';
 import type { PlannedRoute } from '../routing/plannedRoute';
-import type { Cue, InstructionCue } from './cue';
-import type { Topic } from './phrasebooks/phrasebook';
+import { chooseTopic } from './chooseTopic';
+import type { Cue } from './cue';
 import { PHRASEBOOKS } from './phrasebooks/phrasebooks';
 import { createPhrasePicker } from './phrasePicker';
-import type { PhrasePicker } from './phrasePicker';
 import { planCues } from './planCues';
 import { wordComfort, wordInstruction } from './wordSteps';
 import { wordStop } from './wordStop';
 
 type LineContent = Pick<GuideLine, 'triggerType' | 'text'> & Partial<GuideLine>;
 
-/** Hazards come first, so that a crossing or steps never gets a joke. */
-function chooseTopic({ steps }: InstructionCue): Topic {
-  const [{ kind }] = steps;
-  if (steps.some(step => step.kind === 'cross')) return 'cross';
-  if (steps.some(step => step.way.kind === 'steps')) return 'steps';
-  if (kind === 'depart' || kind === 'turnRound') return kind;
-  return steps[steps.length - 1].way.kind === 'footpath' ? 'footpath' : 'turn';
-}
-
-function wordCue(cue: Cue, pickPhrase: PhrasePicker): LineContent {
+function wordCue(cue: Cue, pickPhrase: (clauses?: string[]) => string): LineContent {
   switch (cue.type) {
     case 'instruction':
       return {
         triggerType: 'turn',
-        text: pickPhrase(chooseTopic(cue), wordInstruction(cue)),
+        text: pickPhrase(wordInstruction(cue)),
         direction: cue.steps[0].direction,
         stopId: cue.stopId,
       };
     case 'comfort':
-      return {
-        triggerType: 'turn',
-        text: pickPhrase('comfort', wordComfort(cue.way)),
-        direction: 'straight',
-      };
+      return { triggerType: 'turn', text: pickPhrase(wordComfort(cue.way)), direction: 'straight' };
     case 'stop':
-      return {
-        triggerType: 'approachStop',
-        text: pickPhrase(cue.stop.isPhotoPoint ? 'photoStop' : 'stop', wordStop(cue)),
-        stopId: cue.stop.id,
-      };
+      return { triggerType: 'approachStop', text: pickPhrase(wordStop(cue)), stopId: cue.stop.id };
     case 'busyRoad':
-      return {
-        triggerType: 'busyRoad',
-        text: pickPhrase(cue.zoneKind === 'crossing' ? 'busyCrossing' : 'busyAlongside'),
-      };
     case 'finish':
-      return {
-        triggerType: 'finish',
-        text: pickPhrase(cue.hasMagicWord ? 'finishWithWord' : 'finish'),
-      };
+      return { triggerType: cue.type, text: pickPhrase() };
   }
 }
 
@@ -78,7 +53,7 @@ export function writeGuideLines(route: PlannedRoute, stops: Stop[]): GuideLine[]
       atRouteM: Math.min(cue.atRouteM, route.lengthM),
       direction: null,
       stopId: null,
-      ...wordCue(cue, pickPhrase),
+      ...wordCue(cue, clauses => pickPhrase(chooseTopic(cue, route.busyZones), clauses)),
     }));
   });
 }

@@ -41,6 +41,14 @@ export const ELF_PHRASEBOOK: Phrasebook = {
       '{}. Look first.',
       '{}, carefully.',
     ],
+    nearTraffic: [
+      '{}. Stick together, team.',
+      '{}. Sensible elf feet here.',
+      '{}. Hold hands.',
+      '{}. Stay by your grown-up.',
+      '{}. Stay close.',
+      '{}, team.',
+    ],
     turnRound: [
       '{}. Give us a twirl!',
       '{}. Back we go!',

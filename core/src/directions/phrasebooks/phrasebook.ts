@@ -9,6 +9,7 @@ export type Topic =
   | 'footpath'
   | 'steps'
   | 'cross'
+  | 'nearTraffic'
   | 'turnRound'
   | 'comfort'
   | 'stop'

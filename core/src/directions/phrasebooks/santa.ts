@@ -41,6 +41,14 @@ export const SANTA_PHRASEBOOK: Phrasebook = {
       '{}. Look first.',
       '{}, carefully.',
     ],
+    nearTraffic: [
+      '{}. Stay close, my dears.',
+      '{}. Mind the traffic.',
+      '{}. Hold hands.',
+      '{}. Little ones on the inside.',
+      '{}. Stay together.',
+      '{}, please.',
+    ],
     turnRound: [
       '{}, my dears.',
       '{}. Back the way we came!',
