@@ -32,9 +32,32 @@ export const photoInputSchema = z.object({
 });
 export type PhotoInput = z.infer<typeof photoInputSchema>;
 
+const jsonTextSchema = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('This must be valid JSON');
+    return z.NEVER;
+  }
+});
+
+/** The same fields as a multipart form carries them. */
+export const photoFormSchema = photoInputSchema.extend({
+  frameId: artworkIdSchema.default(NO_FRAME_ID),
+  stickers: jsonTextSchema.pipe(photoInputSchema.shape.stickers).default([]),
+});
+
 /** States on the server. A photo is `queued` only on the phone. */
 export const reviewStateSchema = z.enum(['pending', 'approved', 'rejected']);
 export type ReviewState = z.infer<typeof reviewStateSchema>;
+
+export const photoListQuerySchema = z.object({
+  state: reviewStateSchema.default('approved'),
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional(),
+});
 
 export const reviewInputSchema = z.object({
   decision: z.enum(['approve', 'reject']),

@@ -4,6 +4,7 @@ import type { Bounds, LatLng } from './geometry';
 import { trailIdSchema } from './ids';
 import { busyZoneSchema, routeStatisticsSchema } from './route';
 import { publicStopSchema } from './stop';
+import { createTextSchema } from './text';
 
 export const TRAIL_KINDS = ['organiser', 'household', 'business'] as const;
 export const trailKindSchema = z.enum(TRAIL_KINDS);
@@ -43,6 +44,21 @@ export const trailDetailSchema = trailSummarySchema.extend({
   updatedAt: z.string(),
 });
 export type TrailDetail = z.infer<typeof trailDetailSchema>;
+
+/** Without `version`, the owner gets the draft and everyone else the published version. */
+export const trailQuerySchema = z.object({ version: z.enum(['draft', 'published']).optional() });
+
+export const listingQuerySchema = z.object({
+  bbox: z
+    .string('Give the map area as west,south,east,north')
+    .transform(text => text.split(',').map(part => (part.trim() === '' ? NaN : Number(part))))
+    .pipe(boundsSchema)
+    .refine(([, south, , north]) => south <= north, 'South must not be above north'),
+});
+
+const MAX_SEARCH_TEXT_LENGTH = 100;
+
+export const searchQuerySchema = z.object({ q: createTextSchema(1, MAX_SEARCH_TEXT_LENGTH) });
 
 export interface TrailList {
   trails: TrailSummary[];

@@ -26,7 +26,6 @@ export function findClaimRefusal(pack: ClaimablePack, claim: ClaimAttempt): Clai
   return isCorrectGuess(pack.magicWord, claim.guess) ? null : 'wrong_guess';
 }
 
-export function assertClaimable(pack: ClaimablePack, claim: ClaimAttempt): void {
-  const refusal = findClaimRefusal(pack, claim);
-  if (refusal !== null) throw new RequestError(refusal, REFUSAL_MESSAGES[refusal]);
+export function createClaimError(refusal: ClaimRefusal): RequestError {
+  return new RequestError(refusal, REFUSAL_MESSAGES[refusal]);
 }

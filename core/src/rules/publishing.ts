@@ -3,7 +3,10 @@ import { RequestError } from '../model/errors';
 import { GUIDES } from '../model/guide';
 import type { Guide } from '../model/guide';
 import { LIMITS } from '../model/limits';
+import type { TrailPack } from '../model/pack';
 import type { Stop } from '../model/stop';
+import { trailDetailSchema } from '../model/trail';
+import type { TrailDetail, VotingState } from '../model/trail';
 import { splitLetters } from './magicWord';
 
 export type PublishProblem =
@@ -88,4 +91,9 @@ export function assertPublishable(draft: PublishCandidate): void {
   throw new RequestError('not_publishable', describeProblem(problem, stop?.name), {
     stopId: stop?.id,
   });
+}
+
+/** Parsing strips the word, the letters and the chapters. */
+export function toTrailDetail(pack: TrailPack, votingState: VotingState): TrailDetail {
+  return trailDetailSchema.parse({ ...pack, status: 'published', votingState });
 }
