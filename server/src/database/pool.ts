@@ -10,10 +10,16 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // Like psql, fall back to the operating system's user name; pg reads only $USER.
 pg.defaults.user ??= userInfo().username;
 
+// The model's times are ISO 8601 strings in UTC.
+const parseTimestamp = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
   });
   // Without these listeners, a dropped connection (idle or checked out) ends the process.
   const logConnectionError = (error: Error): void =>

@@ -1,0 +1,77 @@
+import PgBoss from 'pg-boss';
+import { describeError } from '../describeError';
+import { listUnleasedJobIds } from '../queries/publishJobs';
+import { runPublishJob } from './runPublishJob';
+import type { PublishServices } from './runPublishJob';
+
+export interface PublishQueue {
+  start(): Promise<void>;
+  /** `jobId` is the id of a committed `publish_jobs` row. */
+  enqueueJob(jobId: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const QUEUE_NAME = 'publish';
+/** More than one, so that a short trail need not wait for a long one. */
+const WORKER_COUNT = 3;
+const RECOVERY_INTERVAL_MS = 2000;
+const JOB_TIMEOUT_S = 3 * 3600;
+
+export function createPublishQueue(services: PublishServices): PublishQueue {
+  const { pool, logger } = services;
+  const boss = new PgBoss({
+    db: { executeSql: (sql, values) => pool.query(sql, values) },
+    schedule: false,
+  });
+  const shutdownController = new AbortController();
+  const workerIds: string[] = [];
+  let recoveryTimer: NodeJS.Timeout | undefined;
+
+  function logQueueError(error: unknown): void {
+    logger.warn({ error: describeError(error) }, 'Publish queue error');
+  }
+
+  async function enqueueJob(jobId: string): Promise<void> {
+    await boss.send(QUEUE_NAME, { jobId }, { singletonKey: jobId });
+    for (const workerId of workerIds) boss.notifyWorker(workerId);
+  }
+
+  // pg-boss 10 has no heartbeat: it would notice a killed worker only after JOB_TIMEOUT_S.
+  async function enqueueUnleasedJobs(): Promise<void> {
+    for (const jobId of await listUnleasedJobIds(pool)) await enqueueJob(jobId);
+  }
+
+  boss.on('error', logQueueError);
+
+  return {
+    enqueueJob,
+
+    async start() {
+      await boss.start();
+      // The `short` policy keeps one waiting message for each singletonKey.
+      await boss.createQueue(QUEUE_NAME, {
+        name: QUEUE_NAME,
+        policy: 'short',
+        retryLimit: 0,
+        expireInSeconds: JOB_TIMEOUT_S,
+      });
+      while (workerIds.length < WORKER_COUNT) {
+        const workerId = await boss.work<{ jobId: string }>(QUEUE_NAME, ([{ data }]) =>
+          runPublishJob(services, data.jobId, shutdownController.signal).catch(logQueueError),
+        );
+        workerIds.push(workerId);
+      }
+      await enqueueUnleasedJobs();
+      recoveryTimer = setInterval(
+        () => enqueueUnleasedJobs().catch(logQueueError),
+        RECOVERY_INTERVAL_MS,
+      );
+    },
+
+    async stop() {
+      clearInterval(recoveryTimer);
+      shutdownController.abort();
+      await boss.stop();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import type { Point } from '@glimmerlane/core/geo/projection';
+import type { TrailDraft } from '@glimmerlane/core/model/draft';
+import { encodeCode, TRAIL_ID_LENGTH } from '@glimmerlane/core/model/ids';
+import type { ApiClient } from '@glimmerlane/mobile/src/api/ApiClient';
+import { createApiClient } from '@glimmerlane/mobile/src/api/createApiClient';
+import { createUuid } from './samplePack';
+import { SAMPLE_HOUSE_POINTS, toSampleLocation } from './sampleStreets';
+
+const PUBLISH_POLL_INTERVAL_MS = 25;
+
+/** The app's own API client, with a fixed token or none. */
+export function createClient(apiUrl: string, token: string | null = null) {
+  return createApiClient({ apiUrl, getToken: () => token, onTokenRejected() {} });
+}
+
+export async function registerUser(apiUrl: string) {
+  const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+  const { token } = await createClient(apiUrl).register({ ...credentials, displayName: 'Holly' });
+  return { ...createClient(apiUrl, token), credentials, token };
+}
+export type TestUser = Awaited<ReturnType<typeof registerUser>>;
+
+export function createTrailId() {
+  return encodeCode(randomBytes(TRAIL_ID_LENGTH));
+}
+
+/** Ids are `createUuid(1)` onwards. The first three hide a letter; the second is a photo point. */
+export function createStops(points: Point[] = SAMPLE_HOUSE_POINTS.slice(0, 3)) {
+  return points.map((point, index) => ({
+    id: createUuid(index + 1),
+    order: index + 1,
+    name: `House ${index + 1}`,
+    location: toSampleLocation(point),
+    radiusM: 25,
+    lookFor: '',
+    about: '',
+    isPhotoPoint: index === 1,
+    letterIndex: index < 3 ? index : null,
+    chapterText: `Chapter text ${index + 1}`,
+  }));
+}
+
+/** Three stops in `SAMPLE_TOWN` that spell JOY. */
+export function createDraftInput(overrides = {}) {
+  return {
+    name: 'Holly Lane Lights',
+    description: 'A short walk past three houses.',
+    kind: 'organiser' as const,
+    magicWord: 'JOY',
+    treatText: 'A mince pie.',
+    stops: createStops(),
+    ...overrides,
+  };
+}
+
+export async function createRoutedTrail(owner: ApiClient, overrides = {}) {
+  const { id } = await owner.saveDraft(createTrailId(), createDraftInput(overrides));
+  return owner.generateRoute(id);
+}
+
+/** Resolves with the draft once its publish job has ended, in success or failure. */
+export async function waitForPublishJob(owner: ApiClient, trailId: string) {
+  for (;;) {
+    const draft = await owner.getDraft(trailId);
+    if (draft.publishJob?.state !== 'building') return draft;
+    await setTimeout(PUBLISH_POLL_INTERVAL_MS);
+  }
+}
+
+export async function publishAndWait(owner: ApiClient, trailId: string) {
+  await owner.publishTrail(trailId);
+  return waitForPublishJob(owner, trailId);
+}
+
+export async function createPublishedTrail(owner: ApiClient, overrides = {}) {
+  const { id } = await createRoutedTrail(owner, overrides);
+  const draft = await publishAndWait(owner, id);
+  if (draft.status !== 'published') {
+    throw new Error(`Publishing ${id} failed: ${draft.publishJob?.failureMessage}`);
+  }
+  return draft;
+}
+
+/** A valid claim for the trail's published version. */
+export function createClaimInput(trail: TrailDraft, overrides = {}) {
+  return {
+    trailId: trail.id,
+    packVersion: trail.packVersion,
+    guide: 'santa' as const,
+    visitedStopIds: trail.stops.map(stop => stop.id),
+    guess: 'joy',
+    ...overrides,
+  };
+}
