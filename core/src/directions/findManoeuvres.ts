@@ -1,7 +1,6 @@
 import { measureTurnAngle } from '../geo/plane';
 import type { StreetPath } from '../routing/plannedRoute';
 import {
-  createCourse,
   findReversals,
   getWayAfter,
   getWayBefore,
@@ -9,6 +8,7 @@ import {
   toRouteDistance,
 } from './course';
 import type { Course } from './course';
+import { createCourse } from './createCourse';
 import { describeCrossings } from './describeCrossings';
 import { describeJunction } from './describeJunction';
 import { findIntersections } from './findIntersections';

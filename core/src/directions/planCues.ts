@@ -1,14 +1,15 @@
 import { getPointAt } from '../geo/measuredLine';
 import type { Stop } from '../model/stop';
 import type { PlannedRoute } from '../routing/plannedRoute';
-import { createCourse, getWayAfter, toCourseDistance } from './course';
+import { getWayAfter, toCourseDistance } from './course';
 import type { Course } from './course';
+import { createCourse } from './createCourse';
 import type { ComfortCue, Cue, InstructionCue, Step, StopCue } from './cue';
 import { findManoeuvres } from './findManoeuvres';
 import { findStopBetween, joinSteps, STOP_AT_CORNER_M } from './joinSteps';
 import { describeDeparture, findDisplaySide } from './locateDisplay';
 import { ANNOUNCEMENT_DISTANCE_M } from './manoeuvre';
-import { getCompassPoint } from './wordSteps';
+import { getCompassPoint } from './wordStep';
 
 /** The distance walked while a stop is announced. */
 const STOP_ANNOUNCEMENT_M = 8;

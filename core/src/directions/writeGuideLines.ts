@@ -7,7 +7,7 @@ import type { Cue } from './cue';
 import { PHRASEBOOKS } from './phrasebooks/phrasebooks';
 import { createPhrasePicker } from './phrasePicker';
 import { planCues } from './planCues';
-import { wordComfort, wordInstruction } from './wordSteps';
+import { wordComfort, wordInstruction } from './wordInstruction';
 import { wordStop } from './wordStop';
 
 type LineContent = Pick<GuideLine, 'triggerType' | 'text'> & Partial<GuideLine>;
@@ -22,7 +22,7 @@ function wordCue(cue: Cue, pickPhrase: (clauses?: string[]) => string): LineCont
         stopId: cue.stopId,
       };
     case 'comfort':
-      return { triggerType: 'turn', text: pickPhrase(wordComfort(cue.way)), direction: 'straight' };
+      return { triggerType: 'turn', text: pickPhrase(wordComfort(cue)), direction: 'straight' };
     case 'stop':
       return { triggerType: 'approachStop', text: pickPhrase(wordStop(cue)), stopId: cue.stop.id };
     case 'busyRoad':
