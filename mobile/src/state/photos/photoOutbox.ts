@@ -7,7 +7,12 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../store';
 import { erasePhoto } from './deletePhoto';
 import type { LocalPhoto, OwnPhoto } from './ownPhoto';
-import { photoRendered, reviewStateReceived, uploadRefused } from './photosSlice';
+import {
+  photoRendered,
+  reviewStateReceived,
+  uploadFailingChanged,
+  uploadRefused,
+} from './photosSlice';
 
 function sendUpload(photo: LocalPhoto, token: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, device: { files } }) => {
@@ -23,9 +28,11 @@ function sendUpload(photo: LocalPhoto, token: string): AppThunk<Promise<void>> {
     const image = await files.createUploadPart(renderedPath, 'image/jpeg');
     try {
       dispatch(reviewStateReceived(await api.uploadPhoto(input, image, token)));
+      dispatch(uploadFailingChanged(false));
       dispatch(serverApi.util.invalidateTags(listPhotoTags(trailId)));
     } catch (error) {
       const failure = toApiFailure(error);
+      dispatch(uploadFailingChanged(isRetryableFailure(failure)));
       if (isRetryableFailure(failure)) throw error;
       dispatch(uploadRefused({ photoId: id, reason: failure.message }));
     }

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
+import { selectOwnerId } from '../session/sessionSlice';
 import type { OwnPhoto } from './ownPhoto';
 
 /** The photos that the person holding the phone may see, newest first. */
 export const selectOwnPhotos = createSelector(
-  [(state: RootState) => state.photos.records, (state: RootState) => state.photos.viewerId],
+  [(state: RootState) => state.photos.records, selectOwnerId],
   (records, viewerId) =>
     Object.values(records)
       .filter(({ status }) => status !== 'saving' && status !== 'deleted')

@@ -2,19 +2,18 @@ import type { Photo } from '@glimmerlane/core/model/photo';
 import type { Decoration } from '@glimmerlane/core/photo/decoration';
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { sessionEnded, sessionStarted } from '../session/sessionSlice';
 import { isEditable } from './ownPhoto';
 import type { OwnPhoto } from './ownPhoto';
 
 interface PhotosState {
   records: Record<string, OwnPhoto>;
-  /** The account whose photos are shown. Unlike the session, it outlasts an expired token. */
-  viewerId: string | null;
+  /** The last upload did not reach the server, whatever the system reports about the network. */
+  isUploadFailing: boolean;
 }
 
 type PhotoAction<Fields> = PayloadAction<{ photoId: string } & Fields>;
 
-const initialState: PhotosState = { records: {}, viewerId: null };
+const initialState: PhotosState = { records: {}, isUploadFailing: false };
 
 export const photosSlice = createSlice({
   name: 'photos',
@@ -22,9 +21,6 @@ export const photosSlice = createSlice({
   reducers: {
     photosRestored(state, { payload }: PayloadAction<Record<string, OwnPhoto>>) {
       state.records = payload;
-    },
-    viewerRestored(state, { payload }: PayloadAction<string | null>) {
-      state.viewerId ??= payload;
     },
     photoAdded(state, { payload }: PayloadAction<OwnPhoto>) {
       state.records[payload.id] = payload;
@@ -53,6 +49,9 @@ export const photosSlice = createSlice({
       photo.reason = null;
       photo.ownerId ??= payload.userId;
     },
+    uploadFailingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isUploadFailing = payload;
+    },
     uploadRefused(state, { payload }: PhotoAction<{ reason: string }>) {
       const photo = state.records[payload.photoId];
       if (photo?.status !== 'queued') return;
@@ -76,24 +75,16 @@ export const photosSlice = createSlice({
       delete state.records[photoId];
     },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(sessionStarted, (state, { payload }) => {
-        state.viewerId = payload.userId;
-      })
-      .addCase(sessionEnded, (state, { payload }) => {
-        if (payload.reason !== 'expired') state.viewerId = null;
-      }),
 });
 
 export const {
   photosRestored,
-  viewerRestored,
   photoAdded,
   photoKeptAsDraft,
   photoDecorated,
   photoRendered,
   photoQueued,
+  uploadFailingChanged,
   uploadRefused,
   reviewStateReceived,
   photoMarkedDeleted,

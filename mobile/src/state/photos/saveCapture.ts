@@ -1,7 +1,7 @@
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import { EMPTY_DECORATION } from '@glimmerlane/core/photo/decoration';
 import { v4 as createUuid } from 'uuid';
-import { selectUserId } from '../session/sessionSlice';
+import { selectOwnerId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { deletePhoto, erasePhoto } from './deletePhoto';
 import { isEditable } from './ownPhoto';
@@ -46,7 +46,7 @@ export function saveCapture({
       ...photoPoint,
       id,
       origin: 'local',
-      ownerId: selectUserId(getState()),
+      ownerId: selectOwnerId(getState()),
       createdAtMs: Date.now(),
       width: original.width,
       height: original.height,

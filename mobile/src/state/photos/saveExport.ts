@@ -2,6 +2,7 @@ import { LIMITS } from '@glimmerlane/core/model/limits';
 import { v4 as createUuid } from 'uuid';
 import type { ImageProcessor } from '../../device/imaging/ImageProcessor';
 import type { AppThunk } from '../store';
+import type { LocalPhoto } from './ownPhoto';
 import { getExportDirectory } from './photoPaths';
 import { photoRendered } from './photosSlice';
 
@@ -18,8 +19,11 @@ async function encodeWithinLimit(imageProcessor: ImageProcessor, uri: string): P
 }
 
 /** Stores a capture of the photo's composition. Resolves with its `FileStore` path. */
-export function saveExport(photoId: string, captureUri: string): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { device: { files, imageProcessor } }) => {
+export function saveExport(
+  { id: photoId, decoration }: LocalPhoto,
+  captureUri: string,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, { device: { files, imageProcessor } }) => {
     const directory = getExportDirectory(photoId);
     // Image views cache by URI, so each export needs a new name.
     const renderedPath = `${directory}/${createUuid()}.jpg`;
@@ -29,6 +33,11 @@ export function saveExport(photoId: string, captureUri: string): AppThunk<Promis
       await files.importFile(await encodeWithinLimit(imageProcessor, captureUri), renderedPath);
     } finally {
       await imageProcessor.removeTemporaryImage(captureUri);
+    }
+
+    const photo = getState().photos.records[photoId];
+    if (photo?.origin !== 'local' || photo.decoration !== decoration) {
+      throw new Error(`Photo ${photoId} changed during its export`);
     }
     dispatch(photoRendered({ photoId, renderedPath }));
     return renderedPath;

@@ -1,21 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { z } from 'zod';
 import { notifierMessageReceived } from '../device/notifierMessageReceived';
 import { listPhotoTags } from '../queries/photoQueries';
 import { serverApi } from '../queries/serverApi';
-import type { RootState } from '../rootReducer';
 import { sessionEnded } from '../session/sessionSlice';
 import type { AppThunk, StoreContext } from '../store';
 import { completeDeletion, deleteAccountPhotos, erasePhoto } from './deletePhoto';
 import { ownPhotoSchema } from './ownPhoto';
 import type { OwnPhoto } from './ownPhoto';
-import { photoKeptAsDraft, photosRestored, viewerRestored } from './photosSlice';
+import { photoKeptAsDraft, photosRestored } from './photosSlice';
 import { refreshOwnPhotos } from './refreshOwnPhotos';
-
-const selectViewerRecords = createSelector(
-  [(state: RootState) => state.photos.viewerId],
-  (userId): Record<string, string> => (userId === null ? {} : { userId }),
-);
 
 /** Completes or rolls back a capture or a deletion that a kill interrupted. */
 function recoverPhoto(photo: OwnPhoto): AppThunk<Promise<void>> {
@@ -33,11 +25,6 @@ export async function startPhotos({
   services,
   startListening,
 }: StoreContext): Promise<void> {
-  await services.persistence.restoreCollection({
-    format: { name: 'photoViewer', version: 1, schema: z.string() },
-    selectRecords: selectViewerRecords,
-    onRestored: records => store.dispatch(viewerRestored(records.userId ?? null)),
-  });
   await services.persistence.restoreCollection({
     format: { name: 'photo', version: 1, schema: ownPhotoSchema },
     selectRecords: state => state.photos.records,

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../../theme/theme';
+import { AppText } from '../../kit/AppText';
+import { layout } from '../../kit/layout';
+
+interface CountdownOverlayProps {
+  remainingSeconds: number;
+}
+
+/** Large enough to read from where the family stands. */
+export function CountdownOverlay({ remainingSeconds }: CountdownOverlayProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
+  }, [remainingSeconds]);
+
+  return (
+    <View style={[layout.inertOverlay, layout.centered]}>
+      <View role="timer" style={[layout.centered, styles.disc]}>
+        <AppText variant="title" color="gold" allowFontScaling={false} style={styles.number}>
+          {remainingSeconds}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { width: 168, height: 168, backgroundColor: colors.scrim, borderRadius: radii.pill },
+  number: { fontSize: 104, lineHeight: 130 },
+});
