@@ -65,6 +65,7 @@ export async function buildPack(
     centre: draft.centre ?? toLatLng(getBoundsCentre(bounds)),
     mapBounds: map.mapBounds,
     routeOutline: createRouteOutline(routeGeometry.coordinates),
+    stopCount: stops.length,
     wordLength: splitLetters(draft.magicWord).length,
     stops: stops.map(stop => ({
       ...stop,
