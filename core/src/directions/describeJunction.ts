@@ -61,6 +61,7 @@ function isTJunction({
   return (
     !hasBranchAhead &&
     !isRoadside(approachWay) &&
+    !approachWay.isRoundabout &&
     [exitAngle, ...alternativeAngles].every(angle => Math.abs(angle) >= MIN_T_JUNCTION_DEG) &&
     alternativeAngles.some(angle => Math.sign(angle) !== Math.sign(exitAngle))
   );
