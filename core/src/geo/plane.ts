@@ -5,7 +5,10 @@ export function clamp(value: number, min: number, max: number): number {
 }
 
 export function measurePointDistance(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const deltaX = to[0] - from[0];
+  const deltaY = to[1] - from[1];
+  // Math.hypot is several times slower, and the router calls this for every edge.
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {

@@ -3,10 +3,13 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import type { Theme } from '@react-navigation/native';
+import type { InitialState, Theme } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
+import { useStore } from 'react-redux';
 import { useServices } from '../state/hooks';
+import type { RootState } from '../state/rootReducer';
+import { selectActiveWalk } from '../state/walks/walksSlice';
 import { colors } from '../theme/theme';
 import { accountScreens } from './accountScreens';
 import { exploreScreens } from './exploreScreens';
@@ -17,6 +20,7 @@ import type { RootRoutes } from './routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
+import { walkScreens } from './walkScreens';
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -30,7 +34,15 @@ const navigationTheme: Theme = {
   },
 };
 
+/** The screens can remount during a walk: after an error, or when Android recreates the activity. */
+function createInitialState(state: RootState): InitialState | undefined {
+  const walk = selectActiveWalk(state);
+  return walk && { routes: [{ name: 'Tabs' }, { name: 'Walk', params: { walkId: walk.id } }] };
+}
+
 export function RootNavigator(): ReactElement {
+  const store = useStore<RootState>();
+  const [initialState] = useState(() => createInitialState(store.getState()));
   const { device } = useServices();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
@@ -42,10 +54,16 @@ export function RootNavigator(): ReactElement {
   );
 
   return (
-    <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {exploreScreens}
+        {walkScreens}
         {photoScreens}
         {organiseScreens}
         {accountScreens}

@@ -1,6 +1,7 @@
 import { parseTrailCode } from '@glimmerlane/core/rules/trailCode';
 import type { NavigationContainerRef } from '@react-navigation/native';
 import type { AppLifecycle } from '../device/lifecycle/AppLifecycle';
+import { openAboveTabs } from './openAboveTabs';
 import type { RootRoutes } from './routes';
 
 /**
@@ -13,9 +14,10 @@ export function subscribeToTrailLinks(
 ): () => void {
   function openLink(url: string | null): void {
     const trailId = url === null ? null : parseTrailCode(url);
-    if (trailId !== null) navigation.navigate('TrailDetail', { trailId });
+    if (trailId !== null) openAboveTabs(navigation, 'TrailDetail', { trailId });
   }
 
-  void lifecycle.getInitialUrl().then(openLink);
+  // Screens that start on Walk have remounted, and the launch link was opened the first time.
+  if (navigation.getCurrentRoute()?.name !== 'Walk') void lifecycle.getInitialUrl().then(openLink);
   return lifecycle.subscribeToUrls(openLink);
 }

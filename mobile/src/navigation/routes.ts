@@ -4,20 +4,13 @@ import type { AccountRoutes } from './accountScreens';
 import type { ExploreRoutes } from './exploreScreens';
 import type { OrganiseRoutes } from './organiseScreens';
 import type { PhotoRoutes } from './photoScreens';
+import type { WalkRoutes } from './walkScreens';
 
 export type TabRoutes = {
   Explore: undefined;
   MyWalks: undefined;
   Favourites: undefined;
   Organise: undefined;
-};
-
-type WalkRoutes = {
-  Walk: { walkId: string };
-  StopArrived: { walkId: string; stopId: string };
-  Story: { walkId: string };
-  Finish: { walkId: string };
-  Treat: { walkId: string };
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &

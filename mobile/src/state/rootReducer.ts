@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { claimsSlice } from './claims/claimsSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { exploreSlice } from './explore/exploreSlice';
@@ -13,6 +14,7 @@ import { walkSettingsSlice } from './walks/walkSettingsSlice';
 import { walksSlice } from './walks/walksSlice';
 
 export const rootReducer = combineSlices(
+  claimsSlice,
   deviceSlice,
   draftsSlice,
   exploreSlice,

@@ -2,8 +2,11 @@ import { createApiClient } from '../api/createApiClient';
 import type { Device } from '../device/Device';
 import { createPersistence } from '../storage/persistence';
 import { initializeText } from '../text/initializeText';
+import { listClaimOutboxItems } from './claims/claimOutbox';
+import { startClaims } from './claims/startClaims';
 import { storageFailingChanged, storageRestored } from './device/deviceSlice';
 import { startDevice } from './device/startDevice';
+import { startNotifier } from './device/startNotifier';
 import { listDraftOutboxItems } from './drafts/draftOutbox';
 import { startDrafts } from './drafts/startDrafts';
 import { startExplore } from './explore/startExplore';
@@ -34,12 +37,19 @@ async function restoreState(context: StoreContext, walkController: WalkControlle
   await context.store.dispatch(restoreSession());
   await Promise.all([
     walkController.restoreWalks(),
+    startClaims(context),
     startDrafts(context),
     startExplore(context),
     startPhotos(context),
   ]);
-  startOutbox(context, [listDraftOutboxItems, listFavouriteOutboxItems, listPhotoOutboxItems]);
+  startOutbox(context, [
+    listClaimOutboxItems,
+    listDraftOutboxItems,
+    listFavouriteOutboxItems,
+    listPhotoOutboxItems,
+  ]);
   context.store.dispatch(storageRestored());
+  await startNotifier(context);
 }
 
 export function createRuntime(device: Device, settings: AppSettings): Runtime {

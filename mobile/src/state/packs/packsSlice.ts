@@ -80,6 +80,12 @@ export const packsSlice = createSlice({
       state.manifests[getPackKey(reference)],
     selectNewestPack: (state, trailId: string) =>
       selectPacksNewestFirst(state).find(pack => pack.id === trailId),
+    selectNewestPackWithGuide: (state, trailId: string, guide: Guide) =>
+      selectPacksNewestFirst(state).find(
+        pack =>
+          pack.id === trailId &&
+          state.installations[getPackKey(getPackReference(pack))].guides.includes(guide),
+      ),
     selectInstalledGuides: (state, reference: PackReference) =>
       state.installations[getPackKey(reference)]?.guides ?? NO_GUIDES,
     selectPackDownload: (state, trailId: string): PackDownload | undefined =>
@@ -99,6 +105,7 @@ export const {
   selectInstalledPacks,
   selectPack,
   selectNewestPack,
+  selectNewestPackWithGuide,
   selectInstalledGuides,
   selectPackDownload,
 } = packsSlice.selectors;

@@ -12,6 +12,8 @@ export const common = {
   offlineMessage: 'We could not reach Glimmerlane. Check your signal and try again.',
   errorTitle: 'A bulb has blown',
   errorMessage: 'Something went wrong. Please try again.',
+  crashMessage: 'This screen stopped working. Your walk is safe, and your guide carries on.',
+  storageFullTitle: 'Not saved',
   storageFull:
     'Your latest changes are not saved, and your phone may be full. Free some space, then retry.',
   metres: '{{metres}} m',

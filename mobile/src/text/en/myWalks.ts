@@ -1,1 +1,17 @@
-export const myWalks = {};
+export const myWalks = {
+  emptyTitle: 'No walks yet',
+  emptyMessage: 'Wrap up warm and pick a trail. Your walks and photos will be kept here.',
+  inProgress: 'In progress',
+  finished: 'Finished',
+  downloaded: 'Downloaded for later',
+  startedOn: 'Started {{date}}',
+  unknownTrail: 'A saved walk',
+  finishedOn: 'Finished {{date}}',
+  packSummary: '{{stops}} · {{distance}}',
+  open: 'Open',
+  openNamed: 'Open {{name}}',
+  deleteWalk: 'Delete the walk on {{name}}',
+  deleteTitle: 'Delete this walk?',
+  deleteMessage: 'Its ticks, letters and treat code will be gone. Photos and favourites are kept.',
+  removeDownload: 'Remove the download of {{name}}',
+};
