@@ -1,19 +1,23 @@
 import type { MapImageName } from '@glimmerlane/mobile/src/device/map/mapImageNames';
 import { bulbColors, colors } from '@glimmerlane/mobile/src/theme/theme';
 
-/** An SVG `size` points square, with its origin at the centre, where the map anchors it. */
-function drawImage(size: number, content: string): string {
-  const viewBox = [-size / 2, -size / 2, size, size].join(' ');
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}">${content}</svg>`;
+function drawBox(width: number, top: number, bottom: number, content: string): string {
+  const viewBox = [-width / 2, top, width, bottom - top].join(' ');
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${bottom - top}" viewBox="${viewBox}">${content}</svg>`;
 }
 
-function drawGlow(color: string, centreY: number, radius: number, opacity: number): string {
+/** An SVG `size` points square, with its origin at the centre. */
+function drawImage(size: number, content: string): string {
+  return drawBox(size, -size / 2, size / 2, content);
+}
+
+function drawGlow(color: string, radius: number, opacity: number): string {
   return `<radialGradient id="glow">
       <stop offset="0" stop-color="${color}" stop-opacity="${opacity}"/>
       <stop offset="0.45" stop-color="${color}" stop-opacity="${opacity * 0.4}"/>
       <stop offset="1" stop-color="${color}" stop-opacity="0"/>
     </radialGradient>
-    <circle cy="${centreY}" r="${radius}" fill="url(#glow)"/>`;
+    <circle r="${radius}" fill="url(#glow)"/>`;
 }
 
 function drawStar(radius: number, color: string): string {
@@ -25,16 +29,26 @@ function drawStar(radius: number, color: string): string {
   return `<polygon points="${points.join(' ')}" fill="${color}" stroke="${color}" stroke-width="1.6" stroke-linejoin="round"/>`;
 }
 
-/** A bulb that points up, with its socket on the origin. */
+/** A bulb that points up. Its socket meets the wire 8 points below the origin. */
 function drawBulb(color: string): string {
   return drawImage(
-    36,
-    `<radialGradient id="glass" cy="0.62" r="0.55">
+    32,
+    `${drawGlow(color, 16, 0.75)}
+    <radialGradient id="glass" cy="0.6" r="0.55">
       <stop offset="0" stop-color="${colors.white}"/>
-      <stop offset="0.75" stop-color="${color}"/>
+      <stop offset="0.65" stop-color="${color}"/>
     </radialGradient>
-    <path d="M0 -2.5C6.4 -2.5 5.8 -10.5 1 -16.2Q0 -17.3 -1 -16.2C-5.8 -10.5 -6.4 -2.5 0 -2.5Z" fill="url(#glass)"/>
-    <rect x="-2.5" y="-3.8" width="5" height="5" rx="1.5" fill="${colors.wire}"/>`,
+    <path d="M0 5.5C6.4 5.5 5.8 -2.5 1 -8.2Q0 -9.3 -1 -8.2C-5.8 -2.5 -6.4 5.5 0 5.5Z" fill="url(#glass)"/>
+    <rect x="-2.5" y="4.2" width="5" height="5" rx="1.5" fill="${colors.wire}"/>`,
+  );
+}
+
+/** Drawn over a bulb as the chase passes it. */
+function drawFlare(color: string): string {
+  return drawImage(
+    44,
+    `${drawGlow(color, 22, 0.95)}
+    <path d="M0 -13Q1 -1 13 0Q1 1 0 13Q-1 1 -13 0Q-1 -1 0 -13Z" transform="rotate(45)" fill="${colors.white}"/>`,
   );
 }
 
@@ -42,7 +56,7 @@ function drawBulb(color: string): string {
 function drawGoldBulb(): string {
   return drawImage(
     26,
-    `${drawGlow(colors.gold, 0, 13, 0.6)}
+    `${drawGlow(colors.gold, 13, 0.6)}
     <circle r="3.8" fill="${colors.gold}"/>
     <circle r="1.8" fill="${colors.paper}"/>`,
   );
@@ -68,13 +82,19 @@ const STOP_STYLES = {
   },
 };
 
+/** A pin, so that the lit house shows below it. Its tip is `1.4 * radius` below the origin. */
 function drawStop(state: keyof typeof STOP_STYLES, isPhotoPoint: boolean): string {
   const { radius, fill, rim, symbol } = STOP_STYLES[state];
-  const badgeOffset = radius - 3;
-  return drawImage(
-    2 * (isPhotoPoint ? badgeOffset + 9 : radius + 2),
-    `<circle r="${radius + 1.5}" fill="${colors.night}"/>
-    <circle r="${radius}" fill="${rim}"/>
+  const badgeOffset = radius - 4;
+  const outline = `M-0.4 0.917A1 1 0 1 1 0.4 0.917L0 1.4Z`;
+  // The map hides a pin whose box touches another's, so the box is tight.
+  const halfWidth = isPhotoPoint ? badgeOffset + 9 : radius + 2;
+  return drawBox(
+    2 * halfWidth,
+    -halfWidth,
+    Math.ceil(radius * 1.4),
+    `<path d="${outline}" transform="scale(${radius})" stroke="${colors.night}" stroke-width="0.16" stroke-linejoin="round"/>
+    <path d="${outline}" transform="scale(${radius})" fill="${rim}"/>
     <circle r="${radius - 2.2}" fill="${fill}"/>
     ${symbol}${isPhotoPoint ? drawCameraBadge(badgeOffset) : ''}`,
   );
@@ -109,7 +129,7 @@ function drawBusyRoadSign(): string {
 function drawTrailPin(): string {
   return drawImage(
     76,
-    `${drawGlow(colors.gold, 0, 38, 0.9)}
+    `${drawGlow(colors.gold, 38, 0.9)}
     <circle cy="-23" r="3" fill="none" stroke="${colors.gold}" stroke-width="1.8"/>
     <rect x="-5" y="-22" width="10" height="7" rx="2" fill="${colors.gold}"/>
     <circle r="18" fill="${colors.paper}"/>
@@ -127,6 +147,11 @@ export const mapArt: Record<MapImageName, string> = {
   bulb_4: drawBulb(bulbColors[4]),
   bulb_gold: drawGoldBulb(),
   busy_road: drawBusyRoadSign(),
+  flare_0: drawFlare(bulbColors[0]),
+  flare_1: drawFlare(bulbColors[1]),
+  flare_2: drawFlare(bulbColors[2]),
+  flare_3: drawFlare(bulbColors[3]),
+  flare_4: drawFlare(bulbColors[4]),
   heading: drawHeading(),
   stop_next: drawStop('next', false),
   stop_next_photo: drawStop('next', true),

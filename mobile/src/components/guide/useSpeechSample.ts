@@ -8,12 +8,18 @@ import { showErrorToast } from '../kit/showToast';
 
 const SAMPLE_DIRECTORY = 'samples';
 
+/** A clip that is already among the app's files. */
+export interface StoredSample {
+  path: string;
+  durationMs: number;
+}
+
 export interface SpeechSamplePlayer {
   /** The id of the sample that is loading or playing. */
   activeId: string | null;
   isLoading: boolean;
   /** Replaces the active sample. A failure is shown as a toast. */
-  playSample(id: string, loadSample: () => Promise<SpeechSample>): Promise<void>;
+  playSample(id: string, loadSample: () => Promise<SpeechSample | StoredSample>): Promise<void>;
   stopSample(): void;
 }
 
@@ -26,7 +32,7 @@ async function writeSample(files: FileStore, sample: SpeechSample): Promise<stri
   return path;
 }
 
-/** Plays speech from the server through the walk controller. Playback stops on unmount. */
+/** Plays a sample of speech through the walk controller. Playback stops on unmount. */
 export function useSpeechSample(): SpeechSamplePlayer {
   const { files } = useServices().device;
   const walkController = useWalkController();
@@ -50,7 +56,7 @@ export function useSpeechSample(): SpeechSamplePlayer {
       try {
         const speech = await loadSample();
         if (isSuperseded()) return;
-        const path = await writeSample(files, speech);
+        const path = 'path' in speech ? speech.path : await writeSample(files, speech);
         if (isSuperseded()) return;
         walkController.playSample(path, speech.durationMs);
         setSample({ id, path });

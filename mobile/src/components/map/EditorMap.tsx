@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { useBasemap } from './basemap/useBasemap';
 import { createPointTarget } from './camera/cameraTarget';
 import type { CameraTarget } from './camera/cameraTarget';
-import { findPressedItem } from './camera/findPressedItem';
 import type { MapPress } from './camera/findPressedItem';
 import type { MapPadding } from './camera/viewport';
 import { FOLLOW_ZOOM } from './camera/walkTargets';
@@ -17,7 +16,7 @@ import { useLightString } from './lightString/useLightString';
 import { MapCanvas } from './MapCanvas';
 import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
 import { createRadiusOverlay } from './overlays/radiusOverlay';
-import { createStopOverlays } from './overlays/stopOverlays';
+import { createStopOverlays, findPressedStop } from './overlays/stopOverlays';
 import type { MapStop } from './overlays/stopOverlays';
 
 export interface EditorMapHandle {
@@ -39,12 +38,13 @@ interface EditorMapProps {
   busyZones: BusyZone[];
   padding: MapPadding;
   onMapPress(location: LatLng): void;
-  onStopPress(stopId: string): void;
+  /** Without it, a press on a stop goes to `onMapPress`. */
+  onStopPress?(stopId: string): void;
 }
 
 const HOUSE_ZOOM = 16;
 /** Smaller than on a walk, so that a stop can be placed on the house next door. */
-const STOP_PRESS_RADIUS_PX = 24;
+const STOP_PRESS_RADIUS_PX = 26;
 
 export function EditorMap({
   ref,
@@ -64,6 +64,7 @@ export function EditorMap({
     bounds: initialBounds,
     maxZoom: FOLLOW_ZOOM,
   });
+  const [pressedTarget, setPressedTarget] = useState<CameraTarget | null>(null);
   const viewportRef = useRef({ centre: getBoundsCentre(initialBounds), zoom: HOUSE_ZOOM });
 
   useImperativeHandle(
@@ -101,13 +102,10 @@ export function EditorMap({
   );
 
   function handlePress(press: MapPress): void {
-    const pressedStop = findPressedItem(
-      press,
-      stops,
-      stop => toLngLat(stop.location),
-      STOP_PRESS_RADIUS_PX,
-    );
-    if (pressedStop) onStopPress(pressedStop.id);
+    // A press can change `padding`, and the map must not move under the finger.
+    setPressedTarget(target);
+    const pressedStop = findPressedStop(press, stops, STOP_PRESS_RADIUS_PX);
+    if (pressedStop && onStopPress) onStopPress(pressedStop.id);
     else onMapPress(toLatLng(press.position));
   }
 
@@ -117,6 +115,7 @@ export function EditorMap({
       basemap={basemap}
       overlays={[busyZoneOverlay, radiusOverlay, lightString.overlay, ...stopOverlays]}
       target={target}
+      isCameraFree={target === pressedTarget}
       padding={padding}
       onPress={handlePress}
       onCameraChange={lightString.updateCamera}

@@ -30,7 +30,7 @@ interface MapCanvasProps {
   isInteractive?: boolean;
   onPress?(press: MapPress): void;
   onGestureStart?(): void;
-  /** Runs at first, then for every frame of a move. */
+  /** Runs at first, with `onViewportChange`, and for every frame of a gesture. */
   onCameraChange?(camera: MapCamera): void;
   /** Runs with the destination of each move to a target, and when the camera comes to rest. */
   onViewportChange?(viewport: Viewport): void;
@@ -63,11 +63,12 @@ export function MapCanvas({
     [width, height, top, bottom, left, right],
   );
   const { cameraMove, releaseCamera } = useCameraMove(isCameraFree ? null : target, frame, minZoom);
-  const [initialCamera] = useState(() => computeCamera(target, frame, minZoom));
-  const zoomRef = useRef(initialCamera.zoom);
+  // A new basemap mounts a new view, which opens where the last one came to rest.
+  const [idleCamera, setIdleCamera] = useState(() => computeCamera(target, frame, minZoom));
+  const cameraRef = useRef(idleCamera);
 
   function reportCamera(camera: MapCamera): void {
-    zoomRef.current = camera.zoom;
+    cameraRef.current = camera;
     onCameraChange?.(camera);
   }
 
@@ -79,9 +80,11 @@ export function MapCanvas({
   useEffect(() => {
     listenersRef.current = { reportCamera, reportViewport };
   });
-  useEffect(() => listenersRef.current.reportCamera(initialCamera), [initialCamera]);
+  useEffect(() => listenersRef.current.reportCamera(cameraRef.current), []);
   useEffect(() => {
-    if (cameraMove) listenersRef.current.reportViewport(cameraMove);
+    if (cameraMove === null) return;
+    listenersRef.current.reportCamera(cameraMove);
+    listenersRef.current.reportViewport(cameraMove);
   }, [cameraMove]);
 
   return (
@@ -95,20 +98,23 @@ export function MapCanvas({
           key={basemap.id}
           mapStyle={basemap.style}
           overlays={overlays}
-          initialCamera={initialCamera}
+          initialCamera={idleCamera}
           cameraMove={cameraMove}
           minZoom={minZoom}
           maxZoom={MAX_ZOOM}
           isInteractive={isInteractive}
           onPress={position =>
-            onPress?.({ position: wrapPosition(position), zoom: zoomRef.current })
+            onPress?.({ position: wrapPosition(position), zoom: cameraRef.current.zoom })
           }
           onGestureStart={() => {
             releaseCamera();
             onGestureStart?.();
           }}
-          onCameraChange={reportCamera}
+          onCameraChange={camera => {
+            if (cameraMove === null) reportCamera(camera);
+          }}
           onCameraIdle={camera => {
+            setIdleCamera(camera);
             reportCamera(camera);
             reportViewport(camera);
           }}

@@ -7,14 +7,17 @@ import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBasemap } from './basemap/useBasemap';
-import { findPressedItem } from './camera/findPressedItem';
 import type { MapPress } from './camera/findPressedItem';
 import type { MapPadding } from './camera/viewport';
 import { createFollowTarget, createLegTarget, createTrailTarget } from './camera/walkTargets';
 import { useLightString } from './lightString/useLightString';
 import { MapCanvas } from './MapCanvas';
 import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
-import { createLitBuildingOverlay, createStopOverlays } from './overlays/stopOverlays';
+import {
+  createLitBuildingOverlay,
+  createStopOverlays,
+  findPressedStop,
+} from './overlays/stopOverlays';
 import { createDetourOverlay, createWalkerOverlay } from './overlays/walkerOverlays';
 import type { WalkerPosition } from './overlays/walkerOverlays';
 
@@ -87,7 +90,7 @@ export function WalkMap({
   }, [cameraMode, pack, route, position, detour, progressM, legEndM, nextStopId]);
 
   function handlePress(press: MapPress): void {
-    const pressedStop = findPressedItem(press, pack.stops, stop => toLngLat(stop.location));
+    const pressedStop = findPressedStop(press, pack.stops);
     if (pressedStop) onStopPress(pressedStop.id);
   }
 

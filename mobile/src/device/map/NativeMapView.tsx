@@ -37,6 +37,7 @@ export function NativeMapView({
   onCameraIdle,
 }: MapViewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
+  const [initialViewState] = useState({ center: initialCamera.centre, zoom: initialCamera.zoom });
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
 
   // Before the style has loaded, the native camera throws or drops a move.
@@ -75,7 +76,7 @@ export function NativeMapView({
     >
       <Camera
         ref={cameraRef}
-        initialViewState={{ center: initialCamera.centre, zoom: initialCamera.zoom }}
+        initialViewState={initialViewState}
         minZoom={minZoom}
         maxZoom={maxZoom}
       />

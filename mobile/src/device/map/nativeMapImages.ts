@@ -6,6 +6,11 @@ import bulb3 from '../../assets/map/bulb_3.png';
 import bulb4 from '../../assets/map/bulb_4.png';
 import bulbGold from '../../assets/map/bulb_gold.png';
 import busyRoad from '../../assets/map/busy_road.png';
+import flare0 from '../../assets/map/flare_0.png';
+import flare1 from '../../assets/map/flare_1.png';
+import flare2 from '../../assets/map/flare_2.png';
+import flare3 from '../../assets/map/flare_3.png';
+import flare4 from '../../assets/map/flare_4.png';
 import heading from '../../assets/map/heading.png';
 import stopNext from '../../assets/map/stop_next.png';
 import stopNextPhoto from '../../assets/map/stop_next_photo.png';
@@ -24,6 +29,11 @@ export const nativeMapImages: Record<MapImageName, ImageRequireSource> = {
   bulb_4: bulb4,
   bulb_gold: bulbGold,
   busy_road: busyRoad,
+  flare_0: flare0,
+  flare_1: flare1,
+  flare_2: flare2,
+  flare_3: flare3,
+  flare_4: flare4,
   heading,
   stop_next: stopNext,
   stop_next_photo: stopNextPhoto,

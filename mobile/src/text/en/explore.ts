@@ -1,1 +1,27 @@
-export const explore = {};
+export const explore = {
+  title: 'Lights trails',
+  trailCount_one: '{{count}} trail',
+  trailCount_other: '{{count}} trails',
+  truncatedCount: '{{count}}+ trails',
+  truncatedHint: 'There are more trails here. Zoom in to see them all.',
+  expandList: 'Show the whole list',
+  collapseList: 'Show the map',
+  scan: 'Scan',
+  showingSaved: 'Showing saved trails',
+  emptyTitle: 'No trails here yet',
+  trailsElsewhere: 'There are lights further afield.',
+  noTrailsAnywhere: 'Your street could be the first.',
+  nothingSaved: 'No trails are saved yet.',
+  showAllTrails: 'Show all trails',
+  createTrail: 'Set up a trail',
+  search: {
+    label: 'Search trails and places',
+    clear: 'Clear the search',
+    promptTitle: 'Where are the lights?',
+    promptMessage: 'Type the name of a trail, a village or a street.',
+    trails: 'Trails',
+    places: 'Places',
+    emptyTitle: 'Nothing by that name',
+    emptyMessage: 'Check the spelling, or try the nearest town.',
+  },
+};

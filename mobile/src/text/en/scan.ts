@@ -1,1 +1,15 @@
-export const scan = {};
+export const scan = {
+  title: 'Scan a poster',
+  instruction: 'Point at the code on a poster or window',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  codeLabel: 'Trail code',
+  codePlaceholder: 'Type the code on the poster',
+  open: 'Open trail',
+  opening: 'Finding the trail',
+  malformedCode: 'A trail code has 8 letters and numbers',
+  deniedTitle: 'The camera is off',
+  deniedMessage: 'Type the code from the poster below, or allow the camera in Settings.',
+  unavailableTitle: 'No camera to use',
+  unavailableMessage: 'Type the code from the poster below.',
+};

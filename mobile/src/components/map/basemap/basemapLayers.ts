@@ -138,6 +138,7 @@ const LABEL_LAYERS: TileLayer[] = [
       'text-font': [MAP_FONT_STACK],
       'text-size': interpolateByZoom(14, 10, 17, 13),
       'text-letter-spacing': 0.04,
+      'text-max-angle': 22,
       // Beside the street, because the light string runs along its middle.
       'text-offset': [0, 1.9],
     },

@@ -14,7 +14,7 @@ export interface CameraTarget {
 }
 
 /** Leaves room for a marker on the edge of the bounds. */
-const FIT_MARGIN_PX = 32;
+const FIT_MARGIN_PX = { x: 28, y: 42 };
 const MAX_LOOK_AHEAD_FRACTION = 0.25;
 
 export function createPointTarget(centre: LngLat, zoom: number): CameraTarget {
@@ -27,8 +27,8 @@ export function computeCamera(target: CameraTarget, frame: MapFrame, minZoom: nu
   const [left, top] = projectToPixel([west, north], 0);
   const [right, bottom] = projectToPixel([east < west ? east + 360 : east, south], 0);
   const scale = Math.min(
-    (area.width - 2 * FIT_MARGIN_PX) / (right - left),
-    (area.height - 2 * FIT_MARGIN_PX) / (bottom - top),
+    (area.width - 2 * FIT_MARGIN_PX.x) / (right - left),
+    (area.height - 2 * FIT_MARGIN_PX.y) / (bottom - top),
   );
   const zoom = clamp(Math.log2(scale), minZoom, target.maxZoom);
   const x = ((left + right) / 2) * 2 ** zoom;

@@ -15,7 +15,7 @@ export interface LightString {
   spacingM: number;
 }
 
-export const BULB_SPACING_PX = 20;
+export const BULB_SPACING_PX = 18;
 export const TWINKLE_PHASE_COUNT = 4;
 
 /** Seven decimals are about a centimetre, and halve the JSON that crosses to the native map. */
@@ -37,13 +37,11 @@ export function buildLightString(route: MeasuredLine, level: DetailLevel): Light
   const features = bulbs.flatMap(({ point, bearing }, index): Feature[] => {
     const position = toPosition(point);
     if (level.clipBounds && !isInsideBounds(position, level.clipBounds)) return [];
-    const colorIndex = index % bulbColors.length;
     const bulb = createPointFeature(position, {
       index,
       part: 'bulb',
       phase: index % TWINKLE_PHASE_COUNT,
-      color: bulbColors[colorIndex],
-      image: `bulb_${colorIndex}`,
+      colorIndex: index % bulbColors.length,
       bearing: Math.round(bearing),
     });
     if (index === 0) return [bulb];

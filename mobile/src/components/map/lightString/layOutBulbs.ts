@@ -19,8 +19,10 @@ export interface BulbLayout {
 }
 
 /** These are fractions of the spacing. */
-const WAVE_AMPLITUDE = 0.12;
-const STRAND_OFFSET = 0.22;
+const WAVE_AMPLITUDE = 0.17;
+const STRAND_OFFSET = 0.27;
+
+const BULBS_PER_WAVE = 4.5;
 
 /** Bulbs lean the way of the walk, like the barbs of an arrow. */
 const LEAN_DEGREES = 22;
@@ -35,7 +37,7 @@ function sampleRoute(route: MeasuredLine, atRouteM: number, spacingM: number): R
   return { point, normal };
 }
 
-/** Spaces bulbs evenly from one end of `route` to the other, on the crests of a waving wire. */
+/** Spaces bulbs evenly from one end of `route` to the other, on a waving wire. */
 export function layOutBulbs(route: MeasuredLine, targetSpacingM: number): BulbLayout {
   const gapCount = Math.max(1, Math.round(route.lengthM / targetSpacingM));
   const spacingM = route.lengthM / gapCount || targetSpacingM;
@@ -46,11 +48,11 @@ export function layOutBulbs(route: MeasuredLine, targetSpacingM: number): BulbLa
 
   const bulbs = samples.map(({ point, normal }, index): Bulb => {
     const strandSide = strandSides[index];
-    const crestSide = index % 2 === 0 ? 1 : -1;
     const amplitude = WAVE_AMPLITUDE * (1 - Math.abs(strandSide) / 2);
-    const offsetM = (strandSide * STRAND_OFFSET + crestSide * amplitude) * spacingM;
-    // Where there are two strands, their bulbs point away from each other.
-    const bulbSide = Math.sign(strandSide) || crestSide;
+    const wave = amplitude * Math.sin((2 * Math.PI * index) / BULBS_PER_WAVE);
+    const offsetM = (strandSide * STRAND_OFFSET + wave) * spacingM;
+    // Bulbs alternate sides, except that those of two strands point away from each other.
+    const bulbSide = Math.sign(strandSide) || (index % 2 === 0 ? 1 : -1);
     const walkBearing = measureBearing([0, 0], normal) + 90;
     return {
       point: [point[0] + normal[0] * offsetM, point[1] + normal[1] * offsetM],

@@ -1,9 +1,12 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { OverlayLayer } from '../../../device/map/MapView';
+import type { MapImageName } from '../../../device/map/mapImageNames';
+import { bulbColors } from '../../../theme/theme';
 import { mapColors } from '../mapColors';
 import {
   interpolateByZoom,
   matchProperty,
+  selectByBulbColor,
   UNCONDITIONAL_ICON_LAYOUT,
 } from '../overlays/expressions';
 import { TWINKLE_PHASE_COUNT } from './buildLightString';
@@ -19,11 +22,15 @@ type Section = 'walked' | 'active' | 'later';
 export const TWINKLE_STEP_MS = 420;
 
 /** By the number of steps since the chase passed a bulb: a bright head and a fading tail. */
-const CHASE_OPACITIES = [0.95, 0.55, 0.3, 0.25];
-const STEADY_OPACITY = 0.6;
+const CHASE_OPACITIES = [1, 0.3, 0, 0];
+
+const BULB_IMAGES: MapImageName[] = ['bulb_0', 'bulb_1', 'bulb_2', 'bulb_3', 'bulb_4'];
+const FLARE_IMAGES: MapImageName[] = ['flare_0', 'flare_1', 'flare_2', 'flare_3', 'flare_4'];
+/** From the socket on the wire to the centre of the glass. */
+const GLASS_OFFSET: [number, number] = [0, -8];
 
 const SECTION_STYLES = {
-  later: { wireColor: mapColors.laterWire, wireWidth: 1.4, bulbScale: 0.68, bulbOpacity: 0.55 },
+  later: { wireColor: mapColors.laterWire, wireWidth: 1.4, bulbScale: 0.68, bulbOpacity: 0.5 },
   walked: { wireColor: mapColors.walkedWire, wireWidth: 1.6, bulbScale: 0.9, bulbOpacity: 1 },
   active: { wireColor: mapColors.activeWire, wireWidth: 2.2, bulbScale: 1, bulbOpacity: 1 },
 };
@@ -61,7 +68,8 @@ export function createSectionLayers(section: Section, range: ActiveRange): Overl
       filter: filterSection(section, range, matchProperty('part', 'bulb')),
       layout: {
         ...UNCONDITIONAL_ICON_LAYOUT,
-        'icon-image': section === 'walked' ? 'bulb_gold' : ['get', 'image'],
+        'icon-image': section === 'walked' ? 'bulb_gold' : selectByBulbColor(BULB_IMAGES),
+        'icon-offset': section === 'walked' ? [0, 0] : GLASS_OFFSET,
         'icon-rotate': ['get', 'bearing'],
         'icon-size': scaleByZoom(bulbScale),
       },
@@ -70,18 +78,38 @@ export function createSectionLayers(section: Section, range: ActiveRange): Overl
   ];
 }
 
-/** The halos of the active bulbs, at rest. Layer `phase` holds every fourth bulb. */
-export function createHaloLayers(range: ActiveRange): OverlayLayer[] {
-  return Array.from({ length: TWINKLE_PHASE_COUNT }, (_, phase) => ({
-    id: `halos-${phase}`,
+/** The pools of light that the active bulbs throw on the street. */
+export function createHaloLayer(range: ActiveRange): OverlayLayer {
+  return {
+    id: 'halos',
     type: 'circle',
-    filter: filterSection('active', range, matchProperty('phase', phase)),
+    minzoom: 16,
+    filter: filterSection('active', range, matchProperty('part', 'bulb')),
     paint: {
-      'circle-color': ['get', 'color'],
-      'circle-radius': scaleByZoom(22),
+      'circle-color': selectByBulbColor(bulbColors),
+      'circle-radius': 28,
       'circle-blur': 1,
-      'circle-opacity': STEADY_OPACITY,
-      'circle-opacity-transition': { duration: TWINKLE_STEP_MS, delay: 0 },
+      'circle-opacity': interpolateByZoom(16, 0, 17, 0.32),
+    },
+  };
+}
+
+/** The flares of the active bulbs, all hidden. Layer `phase` holds every fourth bulb. */
+export function createFlareLayers(range: ActiveRange): OverlayLayer[] {
+  return Array.from({ length: TWINKLE_PHASE_COUNT }, (_, phase) => ({
+    id: `flares-${phase}`,
+    type: 'symbol',
+    filter: filterSection('active', range, matchProperty('phase', phase)),
+    layout: {
+      ...UNCONDITIONAL_ICON_LAYOUT,
+      'icon-image': selectByBulbColor(FLARE_IMAGES),
+      'icon-offset': GLASS_OFFSET,
+      'icon-rotate': ['get', 'bearing'],
+      'icon-size': scaleByZoom(1),
+    },
+    paint: {
+      'icon-opacity': 0,
+      'icon-opacity-transition': { duration: TWINKLE_STEP_MS, delay: 0 },
     },
   }));
 }
@@ -90,12 +118,12 @@ export function createHaloLayers(range: ActiveRange): OverlayLayer[] {
  * Moves the chase one bulb towards the stop for each `step`. Only a constant paint value changes,
  * which the map fades by itself without laying out any tile again.
  */
-export function applyTwinkle(haloLayers: OverlayLayer[], step: number): OverlayLayer[] {
-  return haloLayers.map((layer, phase) => {
+export function applyTwinkle(flareLayers: OverlayLayer[], step: number): OverlayLayer[] {
+  return flareLayers.map((layer, phase) => {
     const age = (step - phase + TWINKLE_PHASE_COUNT) % TWINKLE_PHASE_COUNT;
     return {
       ...layer,
-      paint: { ...layer.paint, 'circle-opacity': CHASE_OPACITIES[age] },
+      paint: { ...layer.paint, 'icon-opacity': CHASE_OPACITIES[age] },
     } as OverlayLayer;
   });
 }

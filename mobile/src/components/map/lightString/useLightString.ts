@@ -1,12 +1,16 @@
 import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { MapCamera, MapOverlay } from '../../../device/map/MapView';
 import { collectFeatures } from '../overlays/features';
 import { buildLightString } from './buildLightString';
 import type { LightString } from './buildLightString';
-import { getDetailLevel, isSameDetailLevel } from './detailLevel';
-import type { DetailLevel } from './detailLevel';
-import { applyTwinkle, createHaloLayers, createSectionLayers } from './lightStringLayers';
+import {
+  applyTwinkle,
+  createFlareLayers,
+  createHaloLayer,
+  createSectionLayers,
+} from './lightStringLayers';
+import { useDetailLevel } from './useDetailLevel';
 import { useTwinkleStep } from './useTwinkleStep';
 
 interface LightStringOptions {
@@ -31,12 +35,7 @@ export function useLightString({
   activeEndM,
   isTwinkling,
 }: LightStringOptions): LightStringResult {
-  const [level, setLevel] = useState<DetailLevel | null>(null);
-  const updateCamera = useCallback((camera: MapCamera) => {
-    const next = getDetailLevel(camera);
-    setLevel(current => (current && isSameDetailLevel(current, next) ? current : next));
-  }, []);
-
+  const [level, updateCamera] = useDetailLevel();
   const { data, spacingM } = useMemo(
     () => (route && level ? buildLightString(route, level) : EMPTY_STRING),
     [route, level],
@@ -45,26 +44,23 @@ export function useLightString({
   // Whole indexes, so that a fix between two bulbs changes no layer.
   const startIndex = Math.ceil(activeStartM / spacingM);
   const endIndex = activeEndM > activeStartM ? Math.round(activeEndM / spacingM) + 1 : startIndex;
-  const { inactiveLayers, haloLayers, activeLayers } = useMemo(() => {
+  const { steadyLayers, flareLayers } = useMemo(() => {
     const range = { startIndex, endIndex };
     return {
-      inactiveLayers: [
+      steadyLayers: [
+        createHaloLayer(range),
         ...createSectionLayers('later', range),
         ...createSectionLayers('walked', range),
+        ...createSectionLayers('active', range),
       ],
-      haloLayers: createHaloLayers(range),
-      activeLayers: createSectionLayers('active', range),
+      flareLayers: createFlareLayers(range),
     };
   }, [startIndex, endIndex]);
 
   const step = useTwinkleStep(isTwinkling);
   const layers = useMemo(
-    () => [
-      ...inactiveLayers,
-      ...(step === null ? haloLayers : applyTwinkle(haloLayers, step)),
-      ...activeLayers,
-    ],
-    [inactiveLayers, haloLayers, activeLayers, step],
+    () => [...steadyLayers, ...(step === null ? flareLayers : applyTwinkle(flareLayers, step))],
+    [steadyLayers, flareLayers, step],
   );
 
   return { overlay: { id: 'light-string', data, layers }, updateCamera };

@@ -1,20 +1,18 @@
 import type { BusyZone } from '@glimmerlane/core/model/route';
 import type { MapOverlay, OverlayLayer } from '../../../device/map/MapView';
 import { colors } from '../../../theme/theme';
-import { interpolateByZoom, matchProperty } from './expressions';
-import { collectFeatures, createFeature, createPointFeature } from './features';
+import { interpolateByZoom } from './expressions';
+import { collectFeatures, createFeature } from './features';
 
 const LAYERS: OverlayLayer[] = [
   {
     id: 'busy-zone-fill',
     type: 'fill',
-    filter: matchProperty('part', 'area'),
-    paint: { 'fill-color': colors.berry, 'fill-opacity': 0.2 },
+    paint: { 'fill-color': colors.berry, 'fill-opacity': 0.16 },
   },
   {
     id: 'busy-zone-outline',
     type: 'line',
-    filter: matchProperty('part', 'area'),
     paint: {
       'line-color': colors.berryText,
       'line-opacity': 0.6,
@@ -25,17 +23,20 @@ const LAYERS: OverlayLayer[] = [
   {
     id: 'busy-zone-signs',
     type: 'symbol',
-    minzoom: 15,
-    filter: matchProperty('part', 'sign'),
-    layout: { 'icon-image': 'busy_road', 'icon-size': interpolateByZoom(15, 0.7, 17, 1) },
+    minzoom: 15.5,
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 520,
+      'icon-rotation-alignment': 'viewport',
+      'icon-padding': 24,
+      'icon-image': 'busy_road',
+      'icon-size': interpolateByZoom(15, 0.7, 17, 1),
+    },
   },
 ];
 
-/** A tint with a dashed edge. The warning sign stands on the edge, clear of the string. */
+/** A tint with a dashed edge. Warning signs stand on the edge, clear of the string. */
 export function createBusyZoneOverlay(busyZones: BusyZone[]): MapOverlay {
-  const features = busyZones.flatMap(({ polygon }) => [
-    createFeature(polygon, { part: 'area' }),
-    createPointFeature(polygon.coordinates[0][0], { part: 'sign' }),
-  ]);
+  const features = busyZones.map(({ polygon }) => createFeature(polygon));
   return { id: 'busy-zones', data: collectFeatures(features), layers: LAYERS };
 }

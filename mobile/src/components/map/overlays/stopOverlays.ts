@@ -1,9 +1,12 @@
 import { toLngLat } from '@glimmerlane/core/geo/projection';
-import type { Polygon } from '@glimmerlane/core/model/geometry';
+import type { LngLat, Polygon } from '@glimmerlane/core/model/geometry';
 import type { Stop } from '@glimmerlane/core/model/stop';
 import { MAP_FONT_STACK } from '@glimmerlane/core/model/tiles';
 import type { MapOverlay, OverlayLayer } from '../../../device/map/MapView';
 import { colors } from '../../../theme/theme';
+import { findPressedItem } from '../camera/findPressedItem';
+import type { MapPress } from '../camera/findPressedItem';
+import { projectToPixel, unprojectPixel } from '../camera/mercator';
 import { FOLLOW_ZOOM } from '../camera/walkTargets';
 import { mapColors } from '../mapColors';
 import { interpolateByZoom, matchProperty } from './expressions';
@@ -17,6 +20,12 @@ type StopState = 'upcoming' | 'next' | 'visited';
 
 /** Below this zoom, a marker that would cover another gives way to a dot. */
 const OVERLAP_ZOOM = FOLLOW_ZOOM - 0.5;
+
+const FAR_SCALE = 0.75;
+/** From a pin's tip to its centre, in radii. */
+const PIN_HEIGHT_RATIO = 1.4;
+const PIN_MIDDLE_PX = 18;
+const BASELINE_CORRECTION_EM = 0.12;
 
 const BUILDING_LAYERS: OverlayLayer[] = [
   {
@@ -47,6 +56,7 @@ const DOT_LAYERS: OverlayLayer[] = [
     paint: {
       'circle-color': colors.berry,
       'circle-radius': interpolateByZoom(14, 38, 17, 54),
+      'circle-translate': [0, -24],
       'circle-blur': 1,
       'circle-opacity': 0.8,
     },
@@ -56,26 +66,28 @@ const DOT_LAYERS: OverlayLayer[] = [
     type: 'circle',
     paint: {
       'circle-color': ['case', matchProperty('state', 'visited'), colors.gold, colors.card],
-      'circle-radius': 4,
+      'circle-radius': interpolateByZoom(16, 3, OVERLAP_ZOOM, 1.5),
       'circle-stroke-color': colors.text,
       'circle-stroke-width': 1.5,
     },
   },
 ];
 
-function createMarkerLayer(id: string, textSize: number, canOverlap: boolean): OverlayLayer {
+function createMarkerLayer(id: string, radiusPx: number, canOverlap: boolean): OverlayLayer {
   return {
     id,
     type: 'symbol',
     layout: {
       'symbol-sort-key': ['get', 'order'],
       'icon-image': ['get', 'image'],
-      'icon-size': interpolateByZoom(14, 0.74, 17, 1),
+      'icon-size': interpolateByZoom(14, FAR_SCALE, 17, 1),
+      'icon-anchor': 'bottom',
       'icon-padding': 0,
       'icon-allow-overlap': canOverlap,
       'text-field': ['get', 'label'],
       'text-font': [MAP_FONT_STACK],
-      'text-size': interpolateByZoom(14, textSize * 0.8, 17, textSize),
+      'text-size': interpolateByZoom(14, radiusPx * FAR_SCALE, 17, radiusPx),
+      'text-offset': [0, BASELINE_CORRECTION_EM - PIN_HEIGHT_RATIO],
       'text-allow-overlap': canOverlap,
     },
     paint: { 'text-color': colors.white },
@@ -84,17 +96,30 @@ function createMarkerLayer(id: string, textSize: number, canOverlap: boolean): O
 
 const MARKER_LAYERS: OverlayLayer[] = [
   {
-    ...createMarkerLayer('stops-far', 15, false),
+    ...createMarkerLayer('stops-far', 16, false),
     maxzoom: OVERLAP_ZOOM,
     filter: ['!=', ['get', 'state'], 'next'],
   },
   {
-    ...createMarkerLayer('stops-near', 15, true),
+    ...createMarkerLayer('stops-near', 16, true),
     minzoom: OVERLAP_ZOOM,
     filter: ['!=', ['get', 'state'], 'next'],
   },
-  { ...createMarkerLayer('next-stop', 20, true), filter: matchProperty('state', 'next') },
+  { ...createMarkerLayer('next-stop', 21, true), filter: matchProperty('state', 'next') },
 ];
+
+/** The stop whose pin was pressed. The target covers the pin and the house below it. */
+export function findPressedStop(
+  press: MapPress,
+  stops: MapStop[],
+  radiusPx?: number,
+): MapStop | null {
+  function getPinMiddle({ location }: MapStop): LngLat {
+    const [x, y] = projectToPixel(toLngLat(location), press.zoom);
+    return unprojectPixel([x, y - PIN_MIDDLE_PX], press.zoom);
+  }
+  return findPressedItem(press, stops, getPinMiddle, radiusPx);
+}
 
 export function createLitBuildingOverlay(stops: MapStop[]): MapOverlay {
   const features = stops.flatMap(({ buildingOutline }) =>

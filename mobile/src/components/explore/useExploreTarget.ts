@@ -1,0 +1,48 @@
+import { computeBounds } from '@glimmerlane/core/geo/bounds';
+import { toLngLat } from '@glimmerlane/core/geo/projection';
+import type { Bounds } from '@glimmerlane/core/model/geometry';
+import type { TrailSummary } from '@glimmerlane/core/model/trail';
+import { useMemo } from 'react';
+import { selectRequestedView } from '../../state/explore/exploreSlice';
+import { selectSavedTrails } from '../../state/explore/savedTrails';
+import { useAppSelector } from '../../state/hooks';
+import { useGetCoverageQuery } from '../../state/queries/trailQueries';
+import { createPointTarget } from '../map/camera/cameraTarget';
+import type { CameraTarget } from '../map/camera/cameraTarget';
+
+interface ExploreTarget {
+  /** Null until it is known where the trails are. */
+  target: CameraTarget | null;
+  /** Of all published trails. */
+  trailBounds: Bounds | null;
+  refetchCoverage(): void;
+}
+
+const WORLD_BOUNDS: Bounds = [-130, -40, 130, 70];
+const MAX_OVERVIEW_ZOOM = 16;
+
+function computeTrailBounds(trails: TrailSummary[]): Bounds | null {
+  const positions = trails.flatMap(trail => [toLngLat(trail.centre), ...trail.routeOutline]);
+  return positions.length > 0 ? computeBounds(positions) : null;
+}
+
+/** Where Explore looks: where it was left or sent, or else at the trails. It never uses location. */
+export function useExploreTarget(): ExploreTarget {
+  const requestedView = useAppSelector(selectRequestedView);
+  const savedTrails = useAppSelector(selectSavedTrails);
+  const savedBounds = useMemo(() => computeTrailBounds(savedTrails), [savedTrails]);
+  const { data: coverage, isLoading, refetch } = useGetCoverageQuery();
+  const trailBounds = coverage?.trailBounds ?? null;
+  const view =
+    requestedView ??
+    trailBounds ??
+    coverage?.mapBounds ??
+    savedBounds ??
+    (isLoading ? null : WORLD_BOUNDS);
+
+  const target = useMemo(() => {
+    if (Array.isArray(view)) return { bounds: view, maxZoom: MAX_OVERVIEW_ZOOM };
+    return view && createPointTarget(view.centre, view.zoom);
+  }, [view]);
+  return { target, trailBounds, refetchCoverage: refetch };
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { VoteOutcome } from '../favourites/VoteOutcome';
+import { AppText } from '../kit/AppText';
+import { Banner } from '../kit/Banner';
+import { Screen } from '../kit/Screen';
+import { TrailPreviewMap } from '../map/TrailPreviewMap';
+import { TrailGallery } from '../photo/TrailGallery';
+import { GuidePicker } from './GuidePicker';
+import { HeroScrollView } from './HeroScrollView';
+import { TrailStatistics, TrailTags } from './TrailFacts';
+import { TrailStopList } from './TrailStopList';
+import { TreatCard } from './TreatCard';
+import { useGuideChoice } from './useGuideChoice';
+import type { AvailableTrail } from './useTrailDetail';
+
+/** Trail Detail, once there is a trail to show. */
+export function TrailOverview(detail: AvailableTrail): ReactElement {
+  const { trail, publishedTrail, pack, isUnpublished } = detail;
+  const { t } = useTranslation();
+  const guideChoice = useGuideChoice(detail);
+  // An older pack's tiles may not cover a route that has since moved.
+  const basemapPack =
+    detail.isOffline || pack?.packVersion === trail.packVersion ? pack : undefined;
+
+  return (
+    <Screen isScrollable={false}>
+      <HeroScrollView
+        title={trail.name}
+        hero={<TrailPreviewMap trail={trail} pack={basemapPack} />}
+      >
+        <View>
+          <AppText variant="caption" color="gold">
+            {t(`trail.kinds.${trail.kind}`)}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {trail.name}
+          </AppText>
+        </View>
+        {isUnpublished && <Banner tone="warning" message={t('trail.unpublished')} />}
+        <TrailStatistics trail={trail} />
+        {trail.description !== '' && <AppText>{trail.description}</AppText>}
+        <TrailTags trail={trail} />
+        <GuidePicker choice={guideChoice} pack={pack} />
+        {trail.treatText ? <TreatCard treatText={trail.treatText} /> : null}
+        {publishedTrail && (
+          <VoteOutcome trailId={trail.id} votingState={publishedTrail.votingState} />
+        )}
+        <TrailStopList stops={trail.stops} />
+        {publishedTrail && <TrailGallery trailId={trail.id} />}
+      </HeroScrollView>
+    </Screen>
+  );
+}
