@@ -6,10 +6,16 @@ import type { WalkStop } from './stopOrder';
 
 type RouteProgress = Pick<WalkProgress, 'visitedStopIds' | 'progressM'>;
 
-/** Guidance from saved progress alone: in manual mode, while paused and before the first fix. */
-export function describeSavedProgress(stops: WalkStop[], progress: RouteProgress): Guidance {
-  const progressM = progress.progressM ?? 0;
-  const unvisitedStops = listUnvisitedStops(stops, progress.visitedStopIds);
+function findPreviousStop(stops: WalkStop[], stop: WalkStop): WalkStop | undefined {
+  return stops.find(({ order }) => order === stop.order - 1);
+}
+
+/** The part of the guidance that needs no position. */
+export function describeProgress(
+  unvisitedStops: WalkStop[],
+  savedProgressM: number | null,
+): Guidance {
+  const progressM = savedProgressM ?? 0;
   const stopAhead = findStopAhead(unvisitedStops, progressM);
   const nextStopId = unvisitedStops.at(0)?.id ?? null;
   return {
@@ -27,6 +33,23 @@ export function describeSavedProgress(stops: WalkStop[], progress: RouteProgress
   };
 }
 
+/** Guidance for a walk that is not being tracked: paused, or in manual mode. */
+export function describeSavedProgress(stops: WalkStop[], progress: RouteProgress): Guidance {
+  return describeProgress(listUnvisitedStops(stops, progress.visitedStopIds), progress.progressM);
+}
+
+/** Without GPS, a tick is the only sign of where the family is and how far they have walked. */
+export function moveToStop(
+  stops: WalkStop[],
+  progress: WalkProgress,
+  stopId: string,
+): WalkProgress {
+  const stop = stops.find(({ id }) => id === stopId);
+  if (!stop || progress.visitedStopIds.includes(stopId)) return progress;
+  const legLengthM = stop.atRouteM - (findPreviousStop(stops, stop)?.atRouteM ?? 0);
+  return { ...progress, progressM: stop.atRouteM, distanceM: progress.distanceM + legLengthM };
+}
+
 /** The directions to the stop being led to, from the stop before it. Manual mode lists them. */
 export function listNextLegLines(
   pack: TrailPack,
@@ -35,7 +58,7 @@ export function listNextLegLines(
   const { targetStopId } = describeSavedProgress(pack.stops, walk);
   const endStop = pack.stops.find(stop => stop.id === targetStopId);
   if (!endStop) return [];
-  const startStop = pack.stops.find(stop => stop.order === endStop.order - 1);
+  const startStop = findPreviousStop(pack.stops, endStop);
   const startM = startStop?.atRouteM ?? 0;
 
   return pack.guideLines

@@ -1,6 +1,7 @@
 import type { TrailPack } from '../model/pack';
 import type { Walk, WalkProgress } from '../model/walk';
-import { listUnvisitedStops } from './stopOrder';
+import { sortByOrder } from './stopOrder';
+import { PROGRESS_SAVE_INTERVAL_M } from './tracking/tracker';
 
 export const NO_PROGRESS: WalkProgress = {
   visitedStopIds: [],
@@ -27,6 +28,17 @@ export function createWalk(
   };
 }
 
+/** True after each tick, line and reminder, and otherwise only once in a while, to spare the flash. */
+export function isSaveDue(saved: WalkProgress, current: WalkProgress): boolean {
+  return (
+    saved.visitedStopIds !== current.visitedStopIds ||
+    saved.spokenLineIds !== current.spokenLineIds ||
+    saved.lastReminderAtMs !== current.lastReminderAtMs ||
+    (saved.progressM === null && current.progressM !== null) ||
+    Math.abs((current.progressM ?? 0) - (saved.progressM ?? 0)) >= PROGRESS_SAVE_INTERVAL_M
+  );
+}
+
 /** Applies `progress`: new ticks collect their letters and queue their pages, and the last finishes. */
 export function applyProgress(
   walk: Walk,
@@ -34,10 +46,10 @@ export function applyProgress(
   progress: WalkProgress,
   timestamp: string,
 ): Walk {
-  const visitedStops = pack.stops
-    .filter(stop => progress.visitedStopIds.includes(stop.id))
-    .sort((first, second) => first.order - second.order);
-  const isComplete = listUnvisitedStops(pack.stops, progress.visitedStopIds).length === 0;
+  const visitedStops = sortByOrder(pack.stops).filter(({ id }) =>
+    progress.visitedStopIds.includes(id),
+  );
+  const isComplete = visitedStops.length === pack.stops.length;
   return {
     ...walk,
     ...progress,

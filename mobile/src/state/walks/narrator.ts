@@ -1,4 +1,3 @@
-import type { StockLineKey } from '@glimmerlane/core/model/guide';
 import type { StoreContext } from '../store';
 import { captionChanged, playingClipChanged } from './guidanceSlice';
 import { createPackUtterances } from './packUtterances';
@@ -24,13 +23,14 @@ export interface Narrator {
 }
 
 export function createNarrator({ store, services }: StoreContext): Narrator {
-  const wordingCounts = new Map<StockLineKey, number>();
+  const lastWordings = new Map<string, string>();
   let latestLine: Utterance | null = null;
   let latestDirection: Utterance | null = null;
 
   function showCaption(utterance: Utterance): void {
     if (utterance.text === null) return;
     latestLine = utterance;
+    if (utterance.kind === 'stockLine') lastWordings.set(utterance.id, utterance.text);
     if (utterance.priority === 'turn') latestDirection = utterance;
     store.dispatch(captionChanged(utterance.text));
   }
@@ -44,7 +44,7 @@ export function createNarrator({ store, services }: StoreContext): Narrator {
     const walk = selectWalk(store.getState(), walkId);
     const pack = selectWalkPack(store.getState(), walkId);
     if (!walk || !pack) return [];
-    return selectUtterances(createPackUtterances(pack, walk.guide, wordingCounts));
+    return selectUtterances(createPackUtterances(pack, walk.guide, lastWordings));
   }
 
   return {

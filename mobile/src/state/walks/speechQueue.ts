@@ -32,6 +32,11 @@ export function compareByPriority(first: Utterance, second: Utterance): number {
   return PRIORITIES.indexOf(first.priority) - PRIORITIES.indexOf(second.priority);
 }
 
+/** Keeps the newest of each id, so that crowded stops share one chime and one cheer. */
+function removeDuplicates(utterances: Utterance[]): Utterance[] {
+  return [...new Map(utterances.map(utterance => [utterance.id, utterance])).values()];
+}
+
 interface Playback {
   utterance: Utterance;
   deadlineMs: number;
@@ -82,7 +87,7 @@ export function createSpeechQueue(
 
   return {
     enqueue(utterances) {
-      pending = [...pending, ...utterances].sort(compareByPriority);
+      pending = removeDuplicates([...pending, ...utterances]).sort(compareByPriority);
       dropStaleUtterances();
       if (!playback || !canContinue(playback)) {
         playNext();

@@ -1,11 +1,12 @@
 import type { Guide } from '@glimmerlane/core/model/guide';
-import { applyProgress } from '@glimmerlane/core/walk/walkRecord';
 import pLimit from 'p-limit';
 import type { StoreContext } from '../store';
 import { holdHandsCardToggled } from './guidanceSlice';
 import { createNarrator } from './narrator';
+import { pauseInBackground } from './pauseInBackground';
 import { restoreWalks } from './restoreWalks';
-import { selectWalkPack } from './walkSelectors';
+import { ownWalkSession } from './sessionOwner';
+import { ownTracking } from './trackingOwner';
 import { walkSettingsChanged } from './walkSettingsSlice';
 import {
   activateWalk,
@@ -14,6 +15,7 @@ import {
   moveWalkToVersion,
   pauseActiveWalk,
   startWalk,
+  tickInactiveWalk,
   updateWalk,
 } from './walkThunks';
 import type { StartWalkRequest } from './walkThunks';
@@ -67,8 +69,11 @@ function removeId(ids: string[], removedId: string): string[] {
 }
 
 export function createWalkController(context: StoreContext): WalkController {
-  const { dispatch, getState } = context.store;
+  const { dispatch } = context.store;
   const narrator = createNarrator(context);
+  const getSession = ownWalkSession(context, narrator);
+  ownTracking(context, event => getSession()?.handleEvent(event));
+  pauseInBackground(context);
   // Each activation awaits a permission prompt, and two at once could leave two walks active.
   const runActivation = pLimit(1);
 
@@ -85,14 +90,9 @@ export function createWalkController(context: StoreContext): WalkController {
     changeGuide: (walkId, guide) => dispatch(updateWalk(walkId, () => ({ guide }))),
 
     tickStop(walkId, stopId) {
-      const pack = selectWalkPack(getState(), walkId);
-      if (!pack) return;
-      dispatch(
-        updateWalk(walkId, walk => {
-          const visitedStopIds = [...removeId(walk.visitedStopIds, stopId), stopId];
-          return applyProgress(walk, pack, { ...walk, visitedStopIds }, new Date().toISOString());
-        }),
-      );
+      const session = getSession();
+      if (session?.walkId === walkId) session.handleEvent({ type: 'manualTick', stopId });
+      else dispatch(tickInactiveWalk(walkId, stopId));
     },
     acknowledgeArrival: (walkId, stopId) =>
       dispatch(
@@ -105,9 +105,7 @@ export function createWalkController(context: StoreContext): WalkController {
           return { readChapterStopIds: isRead ? [...otherIds, stopId] : otherIds };
         }),
       ),
-    leadToStop() {
-      throw new Error('leadToStop needs a tracked walk');
-    },
+    leadToStop: stopId => getSession()?.handleEvent({ type: 'leadToStop', stopId }),
     dismissHoldHandsCard: () => void dispatch(holdHandsCardToggled(false)),
 
     sayAgain: narrator.sayAgain,

@@ -1,16 +1,20 @@
 import type { Guide } from '@glimmerlane/core/model/guide';
 import type { TrailPack } from '@glimmerlane/core/model/pack';
 import type { Walk } from '@glimmerlane/core/model/walk';
-import { createWalk, moveWalkToPack } from '@glimmerlane/core/walk/walkRecord';
+import { moveToStop } from '@glimmerlane/core/walk/manualGuidance';
+import { applyProgress, createWalk, moveWalkToPack } from '@glimmerlane/core/walk/walkRecord';
+import { addListener } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
 import { getPackKey } from '../../storage/packPaths';
 import type { PackReference } from '../../storage/packPaths';
+import { foregroundChanged, selectIsForeground } from '../device/deviceSlice';
 import { runSystemPrompt } from '../device/runSystemPrompt';
 import { selectInstalledGuides, selectPack } from '../packs/packsSlice';
 import { removePackIfUnused } from '../packs/removePacks';
 import type { RootState } from '../rootReducer';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
+import { selectWalkPack } from './walkSelectors';
 import { selectActiveWalk, selectWalk, walkDeleted, walkSaved } from './walksSlice';
 
 export interface StartWalkRequest extends PackReference {
@@ -45,6 +49,24 @@ export function leaveWalk(walkId: string): AppThunk {
   return updateWalk(walkId, ({ state }) => ({ state: state === 'finished' ? state : 'left' }));
 }
 
+function waitForForeground(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIsForeground(getState())) return;
+    await new Promise<void>(resolve => {
+      dispatch(
+        addListener({
+          actionCreator: foregroundChanged,
+          effect({ payload: isForeground }, listener) {
+            if (!isForeground) return;
+            listener.unsubscribe();
+            resolve();
+          },
+        }),
+      );
+    });
+  };
+}
+
 export function activateWalk(walkId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const walk = selectWalk(getState(), walkId);
@@ -61,11 +83,11 @@ export function activateWalk(walkId: string): AppThunk<Promise<void>> {
         return isAllowed;
       }),
     );
-    dispatch(
-      updateWalk(walkId, ({ state }) =>
-        state === 'finished' ? {} : { state: 'active', manualMode: !isLocationAllowed },
-      ),
-    );
+    // Both platforms allow tracking to start only while the app is visible.
+    await dispatch(waitForForeground());
+    // The walk may have been left or finished during the prompt.
+    if (selectWalk(getState(), walkId)?.state !== walk.state) return;
+    dispatch(updateWalk(walkId, () => ({ state: 'active', manualMode: !isLocationAllowed })));
   };
 }
 
@@ -101,6 +123,21 @@ export function startWalk({
     }
     await dispatch(activateWalk(id));
     return id;
+  };
+}
+
+/** Ticks a stop of a walk that has no session, silently. */
+export function tickInactiveWalk(walkId: string, stopId: string): AppThunk {
+  return (dispatch, getState) => {
+    const walk = selectWalk(getState(), walkId);
+    const pack = selectWalkPack(getState(), walkId);
+    if (!walk || walk.visitedStopIds.includes(stopId)) return;
+    if (!pack?.stops.some(({ id }) => id === stopId)) return;
+    const progress = {
+      ...(walk.manualMode ? moveToStop(pack.stops, walk, stopId) : walk),
+      visitedStopIds: [...walk.visitedStopIds, stopId],
+    };
+    dispatch(walkSaved(applyProgress(walk, pack, progress, new Date().toISOString())));
   };
 }
 

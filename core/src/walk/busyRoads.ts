@@ -1,0 +1,44 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { isInsideBounds } from '../geo/bounds';
+import { toLngLat } from '../geo/projection';
+import {
+  getRouteProgressM,
+  isFollowingRoute,
+  isSpoken,
+  sayLine,
+  sayStockLine,
+} from './engineState';
+import type { Transition } from './engineState';
+import type { Fix } from './fix';
+import { findNearest } from './routeOrder';
+
+const REMINDER_INTERVAL_MS = 120_000;
+/** A zone's own line lies within this distance along the route of where the zone is entered. */
+const LINE_REACH_M = 60;
+
+/** Reminds the family to hold hands on entering a busy zone, at most once in two minutes. */
+export function remindAtBusyRoads(transition: Transition, fix: Fix): void {
+  const { trail, state, effects } = transition;
+  const position = toLngLat(fix);
+  const zoneIds = trail.busyZones
+    .filter(
+      zone =>
+        isInsideBounds(position, zone.bounds) && booleanPointInPolygon(position, zone.polygon),
+    )
+    .map(zone => zone.id);
+  const hasEntered = zoneIds.some(id => !state.busyZoneIds.includes(id));
+  state.busyZoneIds = zoneIds;
+
+  // The absolute difference, so that a clock set back does not silence the reminder.
+  const sinceReminderMs = Math.abs(fix.timeMs - (state.progress.lastReminderAtMs ?? -Infinity));
+  if (!hasEntered || sinceReminderMs < REMINDER_INTERVAL_MS) return;
+  state.progress = { ...state.progress, lastReminderAtMs: fix.timeMs };
+  effects.push({ type: 'busyRoad' });
+
+  const line = findNearest(trail.lines.busyRoad, getRouteProgressM(state), LINE_REACH_M);
+  if (line && state.tracker && isFollowingRoute(state) && !isSpoken(state, line)) {
+    sayLine(transition, line);
+  } else {
+    sayStockLine(transition, 'busyRoad');
+  }
+}

@@ -1,0 +1,54 @@
+import { ANNOUNCEMENT_DISTANCE_M } from '../directions/manoeuvre';
+import { measurePointDistance } from '../geo/plane';
+import type { StockLineKey } from '../model/guide';
+import { getRouteProgressM, isFollowingRoute } from './engineState';
+import type { EngineState, WalkEffect } from './engineState';
+import { PASSED_LINE_M } from './guideLines';
+import type { WalkLine } from './walkTrail';
+
+/** A remark about a place no longer applies once the family is this far from where it was due. */
+const REMARK_REACH_M = 40;
+
+function isStockLineStale(key: StockLineKey, movedM: number, state: EngineState): boolean {
+  switch (key) {
+    case 'offRoute':
+    case 'leadToTrail':
+    case 'leadToMissedStop':
+    case 'outsideArea':
+      return state.diversion === null;
+    case 'wrongWay':
+      return state.routeStatus !== 'wrongWay';
+    case 'gpsLost':
+      return state.gpsStatus === 'good';
+    case 'busyRoad':
+      return movedM > REMARK_REACH_M;
+    default:
+      return movedM > ANNOUNCEMENT_DISTANCE_M + PASSED_LINE_M;
+  }
+}
+
+function isTurnStale(line: WalkLine, state: EngineState): boolean {
+  return !isFollowingRoute(state) || getRouteProgressM(state) > line.atRouteM + PASSED_LINE_M;
+}
+
+function measureMovementM(before: EngineState, after: EngineState): number {
+  return before.fix && after.fix
+    ? measurePointDistance(before.fix.point, after.fix.point)
+    : after.progress.distanceM - before.progress.distanceM;
+}
+
+/** Whether `effect`, which came with `emittedState`, is no longer worth saying in `state`. */
+export function isEffectStale(
+  effect: WalkEffect,
+  emittedState: EngineState,
+  state: EngineState,
+): boolean {
+  const movedM = measureMovementM(emittedState, state);
+  if (effect.type === 'stockLine') {
+    return state.hasEnded || isStockLineStale(effect.key, movedM, state);
+  }
+  if ('line' in effect && effect.line.triggerType === 'turn') {
+    return state.hasEnded || isTurnStale(effect.line, state);
+  }
+  return movedM > REMARK_REACH_M;
+}

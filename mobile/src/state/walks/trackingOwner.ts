@@ -1,0 +1,67 @@
+import type { WalkEvent } from '@glimmerlane/core/walk/engineState';
+import i18next from 'i18next';
+import type { RootState } from '../rootReducer';
+import type { StoreContext } from '../store';
+import { selectWalkPack } from './walkSelectors';
+import { walkSettingsChanged } from './walkSettingsSlice';
+import { selectActiveWalk } from './walksSlice';
+import { updateWalk } from './walkThunks';
+
+const SIGNAL_CHECK_INTERVAL_MS = 5000;
+
+function selectTrackedWalkId(state: RootState): string | undefined {
+  const walk = selectActiveWalk(state);
+  return walk?.manualMode ? undefined : walk?.id;
+}
+
+/** The only code that starts or stops location and the foreground service. */
+export function ownTracking(
+  { store, services, startListening }: StoreContext,
+  onEvent: (event: WalkEvent) => void,
+): void {
+  const { location, foregroundService } = services.device;
+  let signalTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // Only a timer can notice that readings have stopped.
+  function scheduleSignalCheck(): void {
+    signalTimer = setTimeout(() => {
+      scheduleSignalCheck();
+      onEvent({ type: 'clock', nowMs: Date.now() });
+    }, SIGNAL_CHECK_INTERVAL_MS);
+  }
+
+  function startTracking(walkId: string): void {
+    const trailName = selectWalkPack(store.getState(), walkId)?.name;
+    foregroundService
+      .start({
+        title: i18next.t('tracking.notificationTitle', { trailName }),
+        text: i18next.t('tracking.notificationText'),
+      })
+      // Without the service no fixes arrive in the background, so backgrounding must pause.
+      .catch(() => store.dispatch(walkSettingsChanged({ isPocketMode: false })));
+    scheduleSignalCheck();
+    location.startWatch(
+      reading => onEvent({ type: 'reading', reading, nowMs: Date.now() }),
+      failure => {
+        // 'unavailable' may pass, and the signal check reports it if it lasts.
+        if (failure === 'denied') store.dispatch(updateWalk(walkId, () => ({ manualMode: true })));
+      },
+    );
+  }
+
+  function stopTracking(): void {
+    location.stopWatch();
+    clearTimeout(signalTimer);
+    void foregroundService.stop();
+  }
+
+  startListening({
+    predicate: (_action, state, previous) =>
+      selectTrackedWalkId(state) !== selectTrackedWalkId(previous),
+    effect(_action, { getOriginalState }) {
+      if (selectTrackedWalkId(getOriginalState()) !== undefined) stopTracking();
+      const walkId = selectTrackedWalkId(store.getState());
+      if (walkId !== undefined) startTracking(walkId);
+    },
+  });
+}
