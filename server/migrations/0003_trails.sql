@@ -40,6 +40,8 @@ CREATE TABLE trails (
   revision integer NOT NULL DEFAULT 0,
   -- The last revision whose content differed from the one before.
   changed_revision integer NOT NULL DEFAULT 1,
+  -- Identifies the request that made the current revision, so that a retry is recognised.
+  input_hash text,
   published_revision integer NOT NULL DEFAULT 0,
   pack_version integer NOT NULL DEFAULT 0,
   updated_at timestamptz NOT NULL DEFAULT now(),

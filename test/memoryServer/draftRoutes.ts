@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { draftInputSchema, ownedTrailSchema } from '@glimmerlane/core/model/draft';
 import { trailIdSchema } from '@glimmerlane/core/model/ids';
 import { assertOwner, isOwner } from '@glimmerlane/core/rules/access';
@@ -38,7 +39,9 @@ export function createDraftRouter(state: MemoryState) {
     let trail = state.trails.get(trailId);
     if (trail) {
       assertOwner(trail, user.id);
-      saveDocument(trail, applyDraftInput(trail, input));
+      const isRetry =
+        input.baseRevision !== undefined && isDeepStrictEqual(input, trail.latestInput);
+      if (!isRetry) saveDocument(trail, applyDraftInput(trail, input), input);
     } else {
       trail = insertTrail(state, trailId, user.id, input);
       user.role = 'organiser';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Account } from '@glimmerlane/core/model/account';
+import type { DraftInput } from '@glimmerlane/core/model/draft';
 import type { FavouriteChange } from '@glimmerlane/core/model/favourite';
 import { trailIdSchema } from '@glimmerlane/core/model/ids';
 import type { TrailPack } from '@glimmerlane/core/model/pack';
@@ -24,6 +25,8 @@ export interface MemoryUser extends Account {
 
 export interface MemoryTrail extends TrailAccess, DraftMetadata {
   document: DraftDocument;
+  /** The save that made the current revision, if a save made it. */
+  latestInput?: DraftInput;
   /** By version. */
   packs: Map<number, TrailPack>;
 }

@@ -5,7 +5,7 @@ import type { DraftDocument } from '@glimmerlane/core/rules/drafting';
 import type { PackWithContents } from './memoryPacks';
 import type { MemoryState, MemoryTrail } from './memoryState';
 
-export function getDraft({ document, ownerId, packs, ...metadata }: MemoryTrail) {
+export function getDraft({ document, latestInput, ownerId, packs, ...metadata }: MemoryTrail) {
   return toTrailDraft(metadata, document);
 }
 
@@ -26,15 +26,17 @@ export function insertTrail(
     publishJob: null,
     updatedAt: new Date().toISOString(),
     document: applyDraftInput(null, input),
+    latestInput: input,
     packs: new Map(),
   };
   state.trails.set(id, trail);
   return trail;
 }
 
-export function saveDocument(trail: MemoryTrail, document: DraftDocument) {
+export function saveDocument(trail: MemoryTrail, document: DraftDocument, input?: DraftInput) {
   trail.hasUnpublishedChanges ||= !isDeepStrictEqual(document, trail.document);
   trail.document = document;
+  trail.latestInput = input;
   trail.revision += 1;
   trail.updatedAt = new Date().toISOString();
 }

@@ -91,6 +91,9 @@ export function applyDraftInput(
   stored: { document: DraftDocument; revision: number } | null,
   input: DraftInput,
 ): DraftDocument {
+  if (stored && input.baseRevision !== undefined && input.baseRevision !== stored.revision) {
+    throw createRefusal('staleRevision');
+  }
   const route = stored?.document.route ?? null;
   const entered: DraftDocument = {
     name: input.name,
@@ -105,16 +108,8 @@ export function applyDraftInput(
     guideLines: input.guideLines ?? stored?.document.guideLines ?? [],
     route,
   };
-  if (stored === null) return entered;
-
-  const hasCurrentRoute = route !== null && !isPlanStale(route.plan, entered.stops);
-  const document = hasCurrentRoute ? fitToPlan(stored.document, entered, route.plan) : entered;
-
-  const { baseRevision = stored.revision } = input;
-  // A client that lost the reply to its last save repeats that save, which overwrites nothing.
-  const isRepeatedSave = baseRevision < stored.revision && isDeepEqual(document, stored.document);
-  if (baseRevision !== stored.revision && !isRepeatedSave) throw createRefusal('staleRevision');
-  return document;
+  if (stored === null || route === null || isPlanStale(route.plan, entered.stops)) return entered;
+  return fitToPlan(stored.document, entered, route.plan);
 }
 
 /** The document after `POST /trails/:id/route`. */

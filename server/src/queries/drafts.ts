@@ -48,6 +48,18 @@ export async function getDraft(db: Queryable, trailId: string): Promise<TrailDra
   return toTrailDraft(metadata, document);
 }
 
+export async function isLatestInput(
+  db: Queryable,
+  trailId: string,
+  inputHash: string | null,
+): Promise<boolean> {
+  const { rowCount } = await db.query('SELECT FROM trails WHERE id = $1 AND input_hash = $2', [
+    trailId,
+    inputHash,
+  ]);
+  return rowCount === 1;
+}
+
 async function replaceStops(db: Queryable, trailId: string, stops: Stop[]): Promise<void> {
   await db.query('DELETE FROM stops WHERE trail_id = $1', [trailId]);
   await db.query(
@@ -95,6 +107,7 @@ export async function saveDraftDocument(
   trailId: string,
   document: DraftDocument,
   previous: DraftDocument | undefined,
+  inputHash: string | null = null,
 ): Promise<void> {
   const { name, description, kind, centre, magicWord, treatText, stops, guideLines, route } =
     document;
@@ -102,10 +115,10 @@ export async function saveDraftDocument(
   await db.query(
     `UPDATE trails
      SET name = $2, description = $3, kind = $4, centre = $5, magic_word = $6, treat_text = $7,
-         revision = revision + 1, updated_at = now(),
+         revision = revision + 1, updated_at = now(), input_hash = $9,
          changed_revision = CASE WHEN $8 THEN revision + 1 ELSE changed_revision END
      WHERE id = $1`,
-    [trailId, name, description, kind, centre, magicWord, treatText, hasChanged],
+    [trailId, name, description, kind, centre, magicWord, treatText, hasChanged, inputHash],
   );
   if (!isDeepStrictEqual(stops, previous?.stops)) await replaceStops(db, trailId, stops);
   if (!isDeepStrictEqual(guideLines, previous?.guideLines)) {

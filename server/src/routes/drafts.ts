@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { draftInputSchema } from '@glimmerlane/core/model/draft';
 import { trailIdSchema } from '@glimmerlane/core/model/ids';
 import { assertOwner } from '@glimmerlane/core/rules/access';
@@ -7,7 +8,7 @@ import { Router } from 'express';
 import { runInTransaction } from '../database/pool';
 import { planTrailRoute } from '../maps/planTrailRoute';
 import { requireTrailOwner, requireUserId } from '../middleware/authorization';
-import { getDraft, getStoredDraft, saveDraftDocument } from '../queries/drafts';
+import { getDraft, getStoredDraft, isLatestInput, saveDraftDocument } from '../queries/drafts';
 import { insertTrail, lockTrail } from '../queries/trails';
 import { promoteToOrganiser } from '../queries/users';
 import type { Services } from '../services';
@@ -20,12 +21,18 @@ export function createDraftsRouter(services: Services): Router {
     const userId = await requireUserId(services, request);
     const trailId = parseInput(trailIdSchema, request.params.id);
     const input = parseInput(draftInputSchema, request.body);
+    // A client that lost a reply repeats its save, with a baseRevision that is stale by then.
+    const inputHash =
+      input.baseRevision === undefined ? null : hash('sha256', JSON.stringify(input));
     const draft = await runInTransaction(pool, async client => {
       const isNewTrail = await insertTrail(client, trailId, userId, input);
       assertOwner(await lockTrail(client, trailId), userId);
       if (isNewTrail) await promoteToOrganiser(client, userId);
+      if (await isLatestInput(client, trailId, inputHash)) return getDraft(client, trailId);
+
       const stored = isNewTrail ? null : await getStoredDraft(client, trailId);
-      await saveDraftDocument(client, trailId, applyDraftInput(stored, input), stored?.document);
+      const document = applyDraftInput(stored, input);
+      await saveDraftDocument(client, trailId, document, stored?.document, inputHash);
       return getDraft(client, trailId);
     });
     response.json(draft);
