@@ -4,7 +4,7 @@ import { LIMITS } from '../model/limits';
 import type { DraftContent, EditableStop } from './draftContent';
 import { assignLetter, spreadLetters, updateLetters } from './letterAssignment';
 
-type TrailChanges = Partial<
+export type TrailChanges = Partial<
   Pick<DraftContent, 'name' | 'description' | 'kind' | 'centre' | 'treatText'>
 >;
 export type StopChanges = Partial<Omit<EditableStop, 'id' | 'letterIndex'>>;

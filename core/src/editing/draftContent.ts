@@ -83,7 +83,3 @@ export function toDraftContent(draft: TrailDraft): DraftContent {
     lineTexts: {},
   };
 }
-
-export function isContentBlank({ name, description, stops }: DraftContent): boolean {
-  return name.trim() === '' && description.trim() === '' && stops.length === 0;
-}

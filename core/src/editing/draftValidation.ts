@@ -5,11 +5,12 @@ import type { GuideLine } from '../model/guide';
 import { toStop } from './draftContent';
 import type { DraftContent } from './draftContent';
 
-/** The part of the editor that holds a value which the server would refuse. */
-export type InvalidSection =
-  | { section: 'details' | 'word' }
-  | { section: 'stop'; stopId: string }
-  | { section: 'guideLine'; lineId: string };
+/** A form of the editor that holds a value which the server would refuse. */
+export type FieldProblem =
+  | { code: 'detailsInvalid' }
+  | { code: 'wordInvalid' }
+  | { code: 'stopInvalid'; stopId: string }
+  | { code: 'guideLineInvalid'; lineId: string };
 
 export function applyLineTexts(content: DraftContent, serverLines: GuideLine[]): GuideLine[] {
   return serverLines.map(line =>
@@ -30,6 +31,8 @@ export function parseDraftContent(
   const hasEditedLine = serverLines.some(line => isLineEdited(content, line));
   return draftInputSchema.safeParse({
     ...content,
+    // Without a centre the server places the trail's pin from its stops.
+    centre: content.stops.length > 0 ? null : content.centre,
     magicWord: content.magicWord.trim() || null,
     treatText: content.treatText.trim() || null,
     stops: content.stops.map(toStop),
@@ -37,20 +40,18 @@ export function parseDraftContent(
   });
 }
 
-/** Each section appears once, however many of its fields are invalid. */
-export function findInvalidSections(
-  content: DraftContent,
-  serverLines: GuideLine[],
-): InvalidSection[] {
-  function locateIssue({ path: [field, index] }: z.core.$ZodIssue): InvalidSection {
+/** Each form appears once, however many of its fields are invalid. */
+export function findInvalidFields(content: DraftContent, serverLines: GuideLine[]): FieldProblem[] {
+  function toFieldProblem({ path: [field, index] }: z.core.$ZodIssue): FieldProblem {
     if (typeof index !== 'number') {
-      return { section: field === 'magicWord' || field === 'treatText' ? 'word' : 'details' };
+      const isWordField = field === 'magicWord' || field === 'treatText';
+      return { code: isWordField ? 'wordInvalid' : 'detailsInvalid' };
     }
     return field === 'stops'
-      ? { section: 'stop', stopId: content.stops[index].id }
-      : { section: 'guideLine', lineId: serverLines[index].id };
+      ? { code: 'stopInvalid', stopId: content.stops[index].id }
+      : { code: 'guideLineInvalid', lineId: serverLines[index].id };
   }
 
-  const sections = parseDraftContent(content, serverLines).error?.issues.map(locateIssue) ?? [];
-  return [...new Map(sections.map(section => [JSON.stringify(section), section])).values()];
+  const problems = parseDraftContent(content, serverLines).error?.issues.map(toFieldProblem) ?? [];
+  return [...new Map(problems.map(problem => [JSON.stringify(problem), problem])).values()];
 }

@@ -1,1 +1,5 @@
-export const organise = {};
+import { editing } from './organise/editing';
+import { overview } from './organise/overview';
+import { publishing } from './organise/publishing';
+
+export const organise = { ...overview, ...editing, ...publishing };
