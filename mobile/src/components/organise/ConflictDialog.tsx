@@ -1,0 +1,77 @@
+import type { ConflictChoice } from '@glimmerlane/core/editing/workingCopy';
+import type { TrailDraft } from '@glimmerlane/core/model/draft';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { conflictResolved } from '../../state/drafts/draftsSlice';
+import { useAppDispatch } from '../../state/hooks';
+import { formatDate } from '../../text/format';
+import { AppText } from '../kit/AppText';
+import type { ButtonProps } from '../kit/Button';
+import { Dialog } from '../kit/Dialog';
+import { useDraft } from './draftContext';
+import { formatTrailName } from './formatTrail';
+
+interface VersionSummaryProps {
+  label: string;
+  version: { name: string; stops: unknown[] };
+}
+
+function VersionSummary({ label, version }: VersionSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <AppText variant="caption" color="quietText">
+        {label}
+      </AppText>
+      <AppText>
+        {t('organise.sync.versionSummary', {
+          name: formatTrailName(version.name),
+          stops: t('common.stopCount', { count: version.stops.length }),
+        })}
+      </AppText>
+    </View>
+  );
+}
+
+interface ConflictDialogProps {
+  serverDraft: TrailDraft;
+  onClose(): void;
+}
+
+export function ConflictDialog({ serverDraft, onClose }: ConflictDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { trailId, content } = useDraft();
+
+  function createAction(label: string, choice: ConflictChoice): ButtonProps {
+    return {
+      label,
+      variant: 'secondary',
+      icon: choice === 'local' ? 'cellphone' : 'cloud-download-outline',
+      onPress() {
+        onClose();
+        dispatch(conflictResolved({ trailId, choice }));
+      },
+    };
+  }
+
+  return (
+    <Dialog
+      title={t('organise.sync.conflictTitle')}
+      message={t('organise.sync.conflictMessage')}
+      actions={[
+        createAction(t('organise.sync.keepLocal'), 'local'),
+        createAction(t('organise.sync.keepServer'), 'server'),
+      ]}
+      dismissLabel={t('organise.sync.decideLater')}
+      onDismiss={onClose}
+    >
+      <VersionSummary label={t('organise.sync.localVersion')} version={content} />
+      <VersionSummary
+        label={t('organise.sync.serverVersion', { date: formatDate(serverDraft.updatedAt) })}
+        version={serverDraft}
+      />
+    </Dialog>
+  );
+}

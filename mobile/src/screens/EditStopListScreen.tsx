@@ -1,0 +1,52 @@
+import { splitLetters } from '@glimmerlane/core/rules/magicWord';
+import { useCallback } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../components/kit/EmptyState';
+import { useDraft, useEditDraft } from '../components/organise/draftContext';
+import { EditorScreen } from '../components/organise/EditorScreen';
+import { StopListRow } from '../components/organise/stops/StopListRow';
+import type { ScreenProps } from '../navigation/routes';
+
+export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>): ReactElement {
+  const { t } = useTranslation();
+  const { trailId, content } = useDraft();
+  const editDraft = useEditDraft();
+  const letters = splitLetters(content.magicWord);
+
+  const openStop = useCallback(
+    (stopId: string) => navigation.navigate('EditStop', { trailId, stopId }),
+    [navigation, trailId],
+  );
+  const reorderStop = useCallback(
+    (stopId: string, targetIndex: number) =>
+      editDraft({ type: 'reorderStop', stopId, targetIndex }),
+    [editDraft],
+  );
+
+  return (
+    <EditorScreen title={t('organise.stopList.title')} isScrollable={false}>
+      <FlatList
+        data={content.stops}
+        ListEmptyComponent={
+          <EmptyState
+            icon="map-marker-plus-outline"
+            title={t('organise.stopList.emptyTitle')}
+            message={t('organise.stopList.emptyMessage')}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <StopListRow
+            stop={item}
+            index={index}
+            isLast={index === content.stops.length - 1}
+            letter={item.letterIndex === null ? undefined : letters[item.letterIndex]}
+            onOpen={openStop}
+            onReorder={reorderStop}
+          />
+        )}
+      />
+    </EditorScreen>
+  );
+}
