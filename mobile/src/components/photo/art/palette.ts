@@ -27,8 +27,8 @@ export const palette = {
   ginger: '#D08A47',
   brown: '#A8683C',
   darkBrown: '#6B3F26',
-  slate: '#4A5078',
+  slate: '#5B6494',
   coal: '#282B45',
-  navy: '#172554',
+  navy: '#131F4A',
   dusk: '#2C3F82',
 } as const;

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { HollySprigs } from '../HollySprigs';
 import { BERRIES, createBauble, createFirSprig, createMotif, RED_BOW } from '../motifs';
 import { palette } from '../palette';
 import { createPlacement, createStarPath, nestPlacements } from '../paths';
 import { Alternate, Repeat, Stroke } from '../shapes';
-import { createWindowPath, divideLength, jitterPlacements, mirrorPlacements } from './frameLayout';
+import {
+  createWindowPath,
+  divideLength,
+  jitterPlacements,
+  listEdges,
+  mirrorPlacements,
+} from './frameLayout';
 import type { FrameProps } from './frameLayout';
 
 const BAUBLES = [
@@ -25,11 +30,7 @@ export function BaublesFrame({ size }: FrameProps): ReactElement {
   const { width, height } = size;
   // The garland is deepest at the corners, which leaves room for heads in the middle.
   const garland = divideLength(width, 56).map(x => ({ x, y: 130 * (x / width - 0.5) ** 2 - 18 }));
-  const boughs = [
-    ...garland,
-    createPlacement(0, height, 1.7, -135),
-    createPlacement(width, height, 1.7, 135),
-  ];
+  const bottomCorners = listEdges(size, 22).slice(2);
   const baubles = mirrorPlacements(size, [
     createPlacement(44, 226, 0.8),
     createPlacement(102, 146, 0.68),
@@ -50,7 +51,7 @@ export function BaublesFrame({ size }: FrameProps): ReactElement {
           key={color}
           motif={createFirSprig(color)}
           at={nestPlacements(
-            boughs,
+            garland,
             rotations.map(rotation => createPlacement(0, 0, scale, rotation)),
           )}
         />
@@ -65,11 +66,23 @@ export function BaublesFrame({ size }: FrameProps): ReactElement {
         )}
       />
       <Repeat motif={RED_BOW} at={[createPlacement(width / 2, 38, 1.05)]} />
-      <HollySprigs
-        at={[
-          createPlacement(38, height - 38, 0.62, 45),
-          createPlacement(width - 38, height - 38, 0.62, -45),
-        ]}
+      <Repeat
+        motif={createFirSprig(palette.pine)}
+        at={nestPlacements(
+          bottomCorners,
+          [0, 90].map(rotation => createPlacement(0, 0, 1.2, rotation)),
+        )}
+      />
+      <Repeat
+        motif={createFirSprig(palette.lightGreen)}
+        at={nestPlacements(
+          bottomCorners,
+          [8, 82].map(rotation => createPlacement(0, 0, 0.8, rotation)),
+        )}
+      />
+      <Repeat
+        motif={BERRIES}
+        at={mirrorPlacements(size, [createPlacement(30, height - 28, 0.9)])}
       />
     </>
   );

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { GREEN_BOW } from '../motifs';
 import type { Motif } from '../motifs';
 import { palette } from '../palette';
 import { createCirclePath, createPlacement, placeAround, repeatPath } from '../paths';
 import { Repeat, Stroke } from '../shapes';
-import { plainCandyCane } from '../stickers/treats';
 import { createBorderPath, createWindowPath, listEdges, placeAlongEdges } from './frameLayout';
 import type { FrameProps } from './frameLayout';
 
@@ -28,7 +27,6 @@ const PEPPERMINT: Motif = [
 ];
 
 export function CandyCaneFrame({ size }: FrameProps): ReactElement {
-  const { width, height } = size;
   return (
     <>
       <Path d={createBorderPath(size, BORDER_WIDTH, 1)} fill={palette.white} />
@@ -42,15 +40,7 @@ export function CandyCaneFrame({ size }: FrameProps): ReactElement {
       />
       <Stroke d={createWindowPath(size, BORDER_WIDTH + 1, 1)} color={palette.darkRed} width={4} />
       <Repeat motif={PEPPERMINT} at={listEdges(size, 40)} />
-      {[1, -1].map(direction => (
-        <G
-          key={direction}
-          transform={`translate(${width / 2} ${height - 44}) scale(${direction * 1.1} 1.1) rotate(-42) translate(-76 -82)`}
-        >
-          {plainCandyCane}
-        </G>
-      ))}
-      <Repeat motif={GREEN_BOW} at={[createPlacement(width / 2, height - 46, 0.72)]} />
+      <Repeat motif={GREEN_BOW} at={[createPlacement(size.width / 2, 40, 1.15)]} />
     </>
   );
 }

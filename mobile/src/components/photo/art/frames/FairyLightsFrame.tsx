@@ -1,47 +1,50 @@
+import type { Size } from '@glimmerlane/core/photo/size';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { BULBS } from '../motifs';
 import { palette } from '../palette';
 import { createPlacement, nestPlacements } from '../paths';
+import type { Placement } from '../paths';
 import { Alternate, Stroke } from '../shapes';
-import { createBorderPath, createWavePath, listEdges, placeAlongEdges } from './frameLayout';
+import {
+  createBorderPath,
+  createWavePath,
+  createWindowPath,
+  divideLength,
+  listEdges,
+} from './frameLayout';
 import type { FrameProps } from './frameLayout';
 
-const WIRE_INSET = 12;
-const BULB_SPACING = 64;
-const WIRE_SAG = 14;
+const BORDER_WIDTH = 56;
+const WIRE_INSET = 28;
+const WIRE_SAG = 13;
+const BULB_SPACING = 50;
+
+/** Each bend of the wire holds a bulb, which points back across the border. */
+function placeBulbs(size: Size): Placement[] {
+  return listEdges(size, WIRE_INSET).flatMap(edge => {
+    const bulbs = divideLength(edge.length, BULB_SPACING).map((x, index) => {
+      const tiltDeg = 18 * Math.sin(index * 2.4);
+      return index % 2 === 0
+        ? createPlacement(x, -WIRE_SAG, 0.9, tiltDeg)
+        : createPlacement(x, WIRE_SAG, 0.84, 180 + tiltDeg);
+    });
+    // The last bulb would collide with the first of the next edge.
+    return nestPlacements([edge], bulbs.slice(0, -1));
+  });
+}
 
 export function FairyLightsFrame({ size }: FrameProps): ReactElement {
-  const sockets = placeAlongEdges(size, WIRE_INSET, BULB_SPACING);
-  // The first and last bulbs of two edges would collide, so each corner has one between them.
-  const edgeSockets = sockets.filter(
-    (socket, index) =>
-      sockets[index - 1]?.rotation === socket.rotation &&
-      sockets[index + 1]?.rotation === socket.rotation,
-  );
-  const bulbs = [
-    ...edgeSockets.flatMap((socket, index) =>
-      nestPlacements([socket], [createPlacement(0, WIRE_SAG, 0.95, 16 * Math.sin(index * 2.4))]),
-    ),
-    ...nestPlacements(listEdges(size, WIRE_INSET), [createPlacement(14, 14, 1.15, -45)]),
-  ];
   return (
     <>
-      {[16, 28, 40, 52].map(inset => (
-        <Path
-          key={inset}
-          d={createBorderPath(size, inset, 40)}
-          fill={palette.navy}
-          fillOpacity={0.22}
-        />
-      ))}
-      <Stroke d={createWavePath(size, 17, 40, [7, -7])} color={palette.pine} width={4} />
+      <Path d={createBorderPath(size, BORDER_WIDTH, 26)} fill={palette.navy} />
+      <Stroke d={createWindowPath(size, BORDER_WIDTH, 26)} color={palette.lightGold} width={2.5} />
       <Stroke
-        d={createWavePath(size, WIRE_INSET, BULB_SPACING, [WIRE_SAG])}
+        d={createWavePath(size, WIRE_INSET, BULB_SPACING, [-WIRE_SAG, WIRE_SAG])}
         color={palette.darkGreen}
-        width={4.5}
+        width={3.5}
       />
-      <Alternate motifs={BULBS} at={bulbs} />
+      <Alternate motifs={BULBS} at={placeBulbs(size)} />
     </>
   );
 }

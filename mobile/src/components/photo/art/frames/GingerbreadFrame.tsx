@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { createMotif, DOT_PATH } from '../motifs';
 import type { Motif } from '../motifs';
 import { palette } from '../palette';
 import { createCirclePath, createPlacement, nestPlacements, placeAround } from '../paths';
 import { Alternate, Repeat, Stroke } from '../shapes';
-import { gingerbreadMan } from '../stickers/characters';
 import { createBorderPath, createWavePath, listEdges, placeAlongEdges } from './frameLayout';
 import type { FrameProps } from './frameLayout';
 
@@ -61,9 +60,6 @@ export function GingerbreadFrame({ size }: FrameProps): ReactElement {
         at={corners.flatMap(corner => placeAround(corner, 18, createPlacement(0, 38, 0.26)))}
       />
       <Repeat motif={ICED_HEART} at={corners} />
-      <G transform={`translate(${size.width - 164} ${size.height - 142}) rotate(-12) scale(1.25)`}>
-        {gingerbreadMan}
-      </G>
     </>
   );
 }

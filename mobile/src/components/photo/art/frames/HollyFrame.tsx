@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { HollySprigs } from '../HollySprigs';
 import { BERRIES, createFirSprig, HOLLY_LEAF } from '../motifs';
+import type { Motif } from '../motifs';
 import { palette } from '../palette';
 import { createPlacement, nestPlacements } from '../paths';
 import { Repeat, Stroke } from '../shapes';
 import { createBorderPath, createWindowPath, listEdges, placeAlongEdges } from './frameLayout';
 import type { FrameProps } from './frameLayout';
 
-const CORNER_FIRS = [
-  createPlacement(40, 0, 1.2, 2),
-  createPlacement(0, 40, 1.2, 88),
-  createPlacement(10, 10, 1.05, 24),
-  createPlacement(10, 10, 1.05, 66),
-];
+const CORNER_FIRS = [createPlacement(58, -6, 0.86, 0), createPlacement(-6, 58, 0.86, 90)];
 const CORNER_LEAVES = [
-  createPlacement(14, 8, 1, -2),
-  createPlacement(8, 14, 1, 92),
-  createPlacement(12, 12, 0.85, 45),
-  createPlacement(8, 8, 0.5, -60),
-  createPlacement(8, 8, 0.5, 150),
+  createPlacement(18, 4, 0.86, -2),
+  createPlacement(4, 18, 0.86, 92),
+  createPlacement(20, 20, 0.66, 45),
+];
+
+// The pale edge separates each leaf from the fir and from the photo.
+const EDGED_LEAF: Motif = [
+  { d: HOLLY_LEAF[0].d, color: palette.cream, strokeWidth: 8 },
+  ...HOLLY_LEAF,
 ];
 
 export function HollyFrame({ size }: FrameProps): ReactElement {
@@ -30,7 +30,9 @@ export function HollyFrame({ size }: FrameProps): ReactElement {
       <Stroke d={createWindowPath(size, 44, 24)} color={palette.darkGold} width={4} />
       <Path d={createBorderPath(size, 8, 8)} fill={palette.darkRed} />
       <Repeat motif={createFirSprig(palette.pine)} at={nestPlacements(corners, CORNER_FIRS)} />
-      <Repeat motif={HOLLY_LEAF} at={nestPlacements(corners, CORNER_LEAVES)} />
+      {CORNER_LEAVES.map(leaf => (
+        <Repeat key={leaf.rotation} motif={EDGED_LEAF} at={nestPlacements(corners, [leaf])} />
+      ))}
       <Repeat
         motif={BERRIES}
         at={listEdges(size, 44).map(({ x, y }) => createPlacement(x, y, 1.1))}

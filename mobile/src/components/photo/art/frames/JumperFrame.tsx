@@ -11,10 +11,10 @@ const ROW_HEIGHT = 7.5;
 const SIDE_WIDTH = 27;
 
 // Relative commands, so that a stitch needs only a move in front of it.
-const STITCH_PATH = 'q-5-2-4-9q4 2 4 9q0-7 4-9q1 7-4 9z';
+const STITCH_PATH = 'q-5-2-4-9.6q4 1 4 5q0-4 4-5q1 7.6-4 9.6z';
 
 const YARN_COLORS = {
-  '.': palette.red,
+  '.': palette.darkRed,
   o: palette.cream,
   x: palette.lightGreen,
   '*': palette.gold,
@@ -75,8 +75,8 @@ export function JumperFrame({ size }: FrameProps): ReactElement {
   const sideHeight = height - 2 * BAND_HEIGHT;
   return (
     <>
-      <Path d={createBorderPath(size, SIDE_WIDTH, 1, BAND_HEIGHT)} fill={palette.darkRed} />
-      <Rect width={width} height={BAND_HEIGHT} fill={palette.darkRed} />
+      <Path d={createBorderPath(size, SIDE_WIDTH, 1, BAND_HEIGHT)} fill={palette.deepRed} />
+      <Rect width={width} height={BAND_HEIGHT} fill={palette.deepRed} />
       <Knitting
         chart={SIDE_CHART}
         columnCount={SIDE_WIDTH / STITCH_WIDTH}

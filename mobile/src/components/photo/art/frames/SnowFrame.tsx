@@ -42,14 +42,7 @@ export function SnowFrame({ size }: FrameProps): ReactElement {
   );
   return (
     <>
-      {[10, 20, 30].map(inset => (
-        <Path
-          key={inset}
-          d={createBorderPath(size, inset, 80)}
-          fill={palette.ice}
-          fillOpacity={0.16}
-        />
-      ))}
+      <Path d={createBorderPath(size, 9, 1)} fill={palette.white} />
       <Repeat motif={ICICLE} at={icicles} />
       <Repeat motif={createMotif(DOT_PATH, palette.white)} at={snowCap} />
       <Repeat motif={createSnowflake(palette.white)} at={jitterPlacements(flakes, 16, 0.42)} />

@@ -1,15 +1,38 @@
+import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { ElfArt } from '../../../guide/ElfArt';
 import { SantaArt } from '../../../guide/SantaArt';
 import { HollySprigs } from '../HollySprigs';
-import { WHITE_POMPOM } from '../motifs';
+import { BERRIES, createFirSprig, WHITE_POMPOM } from '../motifs';
 import { palette } from '../palette';
 import { createPlacement } from '../paths';
 import { Dots, Mirrored, Repeat, Stroke } from '../shapes';
 import { santaHat } from './hats';
 
-export const santa = <SantaArt eyes="open" isMouthOpen areHandsRaised />;
-export const elf = <ElfArt eyes="open" isMouthOpen areHandsRaised />;
+/** A portrait ends in a straight edge, which the garland hides. */
+function renderGuide(portrait: ReactElement): ReactElement {
+  return (
+    <>
+      <G transform="translate(8 -2) scale(0.867)">{portrait}</G>
+      <Stroke d="M24 101Q60 108 96 101" color={palette.pine} width={12} />
+      <Mirrored>
+        <Repeat
+          motif={createFirSprig(palette.darkGreen)}
+          at={[createPlacement(44, 104, 0.4, 188)]}
+        />
+        <Repeat
+          motif={createFirSprig(palette.lightGreen)}
+          at={[createPlacement(60, 106, 0.34, 182)]}
+        />
+        <Dots at="19,100 37,107" r={2.8} fill={palette.gold} />
+      </Mirrored>
+      <Repeat motif={BERRIES} at={[createPlacement(60, 107, 0.42)]} />
+    </>
+  );
+}
+
+export const santa = renderGuide(<SantaArt eyes="smiling" isMouthOpen areHandsRaised />);
+export const elf = renderGuide(<ElfArt eyes="open" isMouthOpen areHandsRaised />);
 
 export const reindeer = (
   <>

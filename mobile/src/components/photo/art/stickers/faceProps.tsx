@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { BULBS, createMotif, createSnowflake, RED_BOW, SPARKLE_PATH } from '../motifs';
+import {
+  BULBS,
+  createBauble,
+  createMotif,
+  createSnowflake,
+  RED_BOW,
+  SPARKLE_PATH,
+} from '../motifs';
 import { palette } from '../palette';
 import { createPlacement, createStarPath } from '../paths';
 import { Alternate, Dots, Mirrored, Repeat, Stroke } from '../shapes';
@@ -18,7 +25,7 @@ export const moustache = (
 
 // The second subpath is the opening for the wearer's mouth.
 const BEARD_PATH =
-  'M22 8C14 10 12 22 15 29C6 36 8 50 15 54C10 66 18 78 27 78C26 92 38 100 46 98C48 108 56 113 62 116C68 112 73 106 74 98C84 100 94 92 93 78C102 78 110 66 105 54C112 50 114 36 105 29C108 22 106 10 98 8C94 24 84 32 60 30C36 32 26 24 22 8ZM46 40H74C74 60 46 60 46 40Z';
+  'M27 14C25 6 13 8 14 20C7 24 7 34 12 39C5 46 8 58 16 61C13 72 21 82 30 81C30 93 40 100 48 98C50 112 70 112 72 98C80 100 90 93 90 81C99 82 107 72 104 61C112 58 115 46 108 39C113 34 113 24 106 20C107 8 95 6 93 14C91 28 80 33 60 31C40 33 29 28 27 14ZM46 40H74C74 60 46 60 46 40Z';
 
 export const beard = (
   <>
@@ -31,7 +38,7 @@ export const beard = (
         width={2.6}
       />
     </Mirrored>
-    <Stroke d="M54 68q6 6 12 0M59 97q0 6 3 9" color={palette.snowShadow} width={2.6} />
+    <Stroke d="M54 68q6 6 12 0M56 97q4 4 8 0" color={palette.snowShadow} width={2.6} />
     <G transform="translate(19.2 -8) scale(0.68)">{moustache}</G>
   </>
 );
@@ -58,13 +65,20 @@ export const litBeard = (
 function renderElfEars(skinColor: string, shadowColor: string): ReactElement {
   return (
     <Mirrored>
-      <Stroke
-        d="M27 58C18 54 9 46 3 34C0 56 6 78 22 83Q27 84 28 80Q25 70 27 58Z"
-        color={skinColor}
-        width={2.5}
-        isFilled
+      <Path
+        d="M32 55C27 46 13 47 3 39Q1 38 1 41C3 54 8 64 17 69C19 74 22 78 27 78Q33 77 33 71Q30 63 32 55Z"
+        fill={skinColor}
       />
-      <Path d="M23 63C17 60 11 55 7 48C8 62 12 73 22 77Q17 70 23 63Z" fill={shadowColor} />
+      <Path
+        d="M28 57C23 51 15 52 8 47C10 56 15 62 21 65Q23 70 28 69Q24 63 28 57Z"
+        fill={shadowColor}
+      />
+      <Stroke d="M17 56Q22 57 23 62" color={skinColor} width={2} />
+      <Stroke d="M26 75V82" color={palette.darkGold} width={1.6} />
+      <Repeat
+        motif={createBauble(palette.red, palette.darkRed, palette.cream)}
+        at={[createPlacement(26, 88, 0.16)]}
+      />
     </Mirrored>
   );
 }

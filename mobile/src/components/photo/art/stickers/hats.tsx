@@ -97,7 +97,11 @@ export const topHat = (
       fill={palette.slate}
     />
     <Path d="M26 24H94Q87 56 88 88Q60 98 32 88Q33 56 26 24Z" fill={palette.slate} />
-    <Path d="M76 24H94Q87 56 88 90Q60 101 32 90V86H72Q72 54 76 24Z" fill={palette.coal} />
+    <Path
+      d="M76 24H94Q87 56 88 90Q60 101 32 90V86H72Q72 54 76 24Z"
+      fill={palette.coal}
+      fillOpacity={0.5}
+    />
     <Path d="M31.5 68Q60 77 88.5 68L88 86Q60 95 32 86Z" fill={palette.red} />
     <Stroke d="M38 44Q40 53 40 62" color={palette.white} width={4} opacity={0.3} />
     <Path

@@ -107,10 +107,18 @@ export const wreath = (
 export const holly = (
   <>
     <Repeat
-      motif={HOLLY_LEAF}
-      at={placeAround({ x: 60, y: 54 }, 3, createPlacement(0, 4, 0.6, 90))}
+      motif={createFirSprig(palette.lightGreen)}
+      at={[createPlacement(54, 72, 0.5, -140), createPlacement(54, 72, 0.56, -36)]}
     />
-    <Repeat motif={BERRIES} at={[createPlacement(60, 54, 0.82)]} />
+    <Repeat
+      motif={HOLLY_LEAF}
+      at={[
+        createPlacement(54, 72, 0.66, -84),
+        createPlacement(54, 74, 0.64, 14),
+        createPlacement(54, 74, 0.54, 158),
+      ]}
+    />
+    <Repeat motif={BERRIES} at={[createPlacement(54, 75, 0.78, 14)]} />
   </>
 );
 

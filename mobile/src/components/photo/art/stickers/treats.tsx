@@ -50,19 +50,13 @@ export const stocking = (
 
 const CANE_PATH = 'M76 112V36A20 20 0 0 0 36 36V42';
 
-export const plainCandyCane = (
-  <>
+export const candyCane = (
+  <G transform="rotate(18 60 60) translate(2 -3)">
     <Stroke d={CANE_PATH} color={palette.white} width={16} />
     <Path
       d="M68 108l16-9v9l-16 7ZM68 90l16-9v9l-16 9ZM68 72l16-9v9l-16 9ZM68 54l16-9v9l-16 9ZM68 36L82 25.5Q84 31 84 36L68 45ZM63 26.2L66 9.9Q72 12 76 16.4L66.5 30.2ZM55 24L43 11.2Q49 8 55 8L59.5 24.5ZM45.5 30.2L28.5 31Q29.5 25 33.5 19.4L49.5 26ZM28 39L44 36V42Q44 44 43 46L31 48.2Q28 46 28 42Z"
       fill={palette.red}
     />
-  </>
-);
-
-export const candyCane = (
-  <G transform="rotate(18 60 60) translate(2 -3)">
-    {plainCandyCane}
     <Repeat motif={GREEN_BOW} at={[createPlacement(76, 68, 0.44)]} />
   </G>
 );
@@ -109,18 +103,19 @@ export const cocoa = (
 );
 
 export const cracker = (
-  <G transform="rotate(-32 60 60)">
+  <G transform="rotate(-38 60 60)">
     <Mirrored>
-      <Stroke
-        d="M28 55L3 42L7 51L1 56L6 60L1 64L7 69L3 78L28 65Z"
-        color={palette.purple}
-        width={2.5}
-        isFilled
+      <Path
+        d="M26 56L14 46H-3L1 49.5L-3 53L1 56.5L-3 60L1 63.5L-3 67L1 70.5L-3 74H14L26 64L34 74H61V46H34Z"
+        fill={palette.red}
       />
-      <Stroke d="M12 51L23 57M12 69L23 63" color={palette.darkPurple} width={2} />
-      <Path d="M27 55Q32 43 40 43H61V77H40Q32 77 27 65Z" fill={palette.purple} />
-      <Path d="M29 69H61V77H40Q33 77 29 69Z" fill={palette.darkPurple} />
-      <Stroke d="M27 53V67M41 45V75" color={palette.gold} width={5} />
+      <Path d="M14 46L26 56L34 46V74L26 64L14 74Z" fill={palette.darkRed} />
+      <Path d="M6 46H10V74H6ZM38 46H42V74H38Z" fill={palette.gold} />
+      <Stroke
+        d="M25 55V65M25 55Q18 44 23 38M25 55Q33 44 29 37"
+        color={palette.lightGreen}
+        width={3.5}
+      />
     </Mirrored>
     <Stroke d={createStarPath(60, 60, 10)} color={palette.lightGold} width={2.5} isFilled />
     <Repeat
