@@ -57,7 +57,7 @@ export function createSampleGraphText(map: SampleMap) {
     }));
     return attributes === null ? [] : [{ ...attributes, nodes }];
   });
-  return serializeStreetGraph(ways, getMapBounds(map));
+  return serializeStreetGraph(ways, [getMapBounds(map)]);
 }
 
 export function createSampleGraph(map: SampleMap) {

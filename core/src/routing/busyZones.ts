@@ -5,7 +5,6 @@ import { clamp } from '../geo/plane';
 import type { Polygon } from '../model/geometry';
 import type { BusyZone } from '../model/route';
 import { findBusyRanges } from './roadside';
-import { isMainRoad } from './streetGraph';
 import type { StreetGraph } from './streetGraph';
 import { roundPosition } from './tracePath';
 import type { MeasuredStep, TracedPath } from './tracePath';
@@ -44,7 +43,7 @@ function findJunctionStretches({ step, startM }: MeasuredStep, lengthM: number):
   const { segment, startFraction } = step;
   if (startFraction !== 0 && startFraction !== 1) return [];
   const node = startFraction === 0 ? segment.start : segment.end;
-  if (!node.segments.some(isMainRoad)) return [];
+  if (node.mainRoadCount === 0) return [];
   return [
     {
       startM: Math.max(0, startM - HALF_CARRIAGEWAY_WIDTH_M),

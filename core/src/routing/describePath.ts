@@ -60,8 +60,10 @@ function listJunctions(graph: StreetGraph, steps: MeasuredStep[]): PathJunction[
     const departure = steps[index].step;
     if (arrival.segment === departure.segment) continue;
     const node = arrival.fraction < 0.5 ? arrival.segment.start : arrival.segment.end;
+    // Ways can overlap, as a square's outline does a street, so branches are told apart by node.
+    const pathNodes = [arrival, departure].map(({ segment }) => getOtherNode(segment, node));
     const otherBranches = node.segments
-      .filter(segment => segment !== arrival.segment && segment !== departure.segment)
+      .filter(segment => !pathNodes.includes(getOtherNode(segment, node)))
       .map(segment => ({
         ...describeSegment(graph, segment),
         bearing: measureBranchBearing(node, segment),

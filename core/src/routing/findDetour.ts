@@ -1,9 +1,9 @@
-import { isInsideBounds } from '../geo/bounds';
 import type { LngLat } from '../model/geometry';
 import { describePath } from './describePath';
 import type { StreetPath } from './plannedRoute';
-import { createInitialSteps, searchPaths } from './searchPaths';
+import { createInitialSteps, PathSearch } from './pathSearch';
 import { findNearestWay, getComponent } from './snapping';
+import { isCovered } from './streetGraph';
 import type { StreetGraph } from './streetGraph';
 import { tracePath } from './tracePath';
 
@@ -12,7 +12,7 @@ import { tracePath } from './tracePath';
  * Null if `from` is outside the graph's area or far from every way that leads to a target.
  */
 export function findDetour(graph: StreetGraph, from: LngLat, targets: LngLat[]): StreetPath | null {
-  if (!isInsideBounds(from, graph.bounds)) return null;
+  if (!isCovered(from, graph.boxes)) return null;
   const targetPositions = targets
     .map(target => findNearestWay(graph, target))
     .filter(position => position !== null);
@@ -20,6 +20,10 @@ export function findDetour(graph: StreetGraph, from: LngLat, targets: LngLat[]):
   const origin = component && findNearestWay(graph, from, component);
   if (origin === null) return null;
 
-  const arrival = searchPaths(graph, createInitialSteps(origin), targetPositions).next().value;
-  return arrival === undefined ? null : describePath(graph, tracePath(graph, arrival));
+  const arrival = new PathSearch(
+    graph,
+    createInitialSteps(origin),
+    targetPositions,
+  ).findNextArrival();
+  return arrival && describePath(graph, tracePath(graph, arrival));
 }

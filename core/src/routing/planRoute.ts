@@ -5,26 +5,13 @@ import { describePath } from './describePath';
 import type { PathSection, PlannedRoute } from './plannedRoute';
 import { listSides } from './roadSides';
 import { assertEnoughStops, assertWithinLengthLimit, NoRouteError } from './routeErrors';
-import { createInitialSteps, searchPaths } from './searchPaths';
-import type { PathStep } from './searchPaths';
+import { createInitialSteps, PathSearch } from './pathSearch';
+import type { PathStep } from './pathSearch';
 import type { StreetPosition } from './segmentGeometry';
-import { snapPin, snapPinsToComponent } from './snapping';
-import type { Pin } from './snapping';
+import { snapStops } from './snapStops';
+import type { StopPin } from './snapStops';
 import type { StreetGraph } from './streetGraph';
 import { tracePath } from './tracePath';
-
-export interface StopPin extends Pin {
-  id: string;
-  name: string;
-}
-
-function snapStops(graph: StreetGraph, stops: StopPin[]): StreetPosition[] {
-  return snapPinsToComponent(graph, stops).map((snap, index) => {
-    if (snap !== null) return snap;
-    const hasStreet = snapPin(graph, stops[index]) !== null;
-    throw new NoRouteError(hasStreet ? 'disconnected' : 'noStreet', stops[index]);
-  });
-}
 
 /**
  * The cheapest arrival on each side of the target's road, cheapest first. The next leg starts
@@ -32,9 +19,11 @@ function snapStops(graph: StreetGraph, stops: StopPin[]): StreetPosition[] {
  */
 function findArrivals(graph: StreetGraph, origins: PathStep[], target: StreetPosition): PathStep[] {
   const arrivals: PathStep[] = [];
-  for (const step of searchPaths(graph, origins, [target])) {
+  const search = new PathSearch(graph, origins, [target]);
+  while (arrivals.length < listSides(target.segment).length) {
+    const step = search.findNextArrival();
+    if (step === null) break;
     if (!arrivals.some(arrival => arrival.side === step.side)) arrivals.push(step);
-    if (arrivals.length === listSides(target.segment).length) break;
   }
   return arrivals;
 }
@@ -52,16 +41,14 @@ export function planRoute(graph: StreetGraph, stops: StopPin[]): PlannedRoute {
   assertEnoughStops(stops.length);
   const positions = snapStops(graph, stops);
   let arrivals = createInitialSteps(positions[0]);
-  const allArrivals = new Set(arrivals);
   for (let index = 1; index < stops.length; index++) {
     arrivals = findArrivals(graph, arrivals, positions[index]);
     if (arrivals.length === 0) throw new NoRouteError('disconnected', stops[index]);
-    arrivals.forEach(arrival => allArrivals.add(arrival));
   }
 
   const tracedPath = tracePath(graph, arrivals[0]);
   if (tracedPath.line.lengthM === 0) throw new NoRouteError('zeroLength', stops[1]);
-  const stopSteps = tracedPath.steps.filter(({ step }) => allArrivals.has(step));
+  const stopSteps = tracedPath.steps.filter(({ step }) => step.isArrival);
   const stopDistancesM = stopSteps.map(({ endM }) => endM);
   assertWithinLengthLimit(stops, stopDistancesM);
 

@@ -18,7 +18,7 @@ export function listSides(segment: StreetSegment): RoadSide[] {
 
 /** The sector of `node` in which `side` of `segment` lies. */
 export function findSector(node: StreetNode, segment: StreetSegment, side: RoadSide): number {
-  if (!node.segments.some(isMainRoad)) return 0;
+  if (node.mainRoadCount === 0) return 0;
   const roads = node.segments.filter(isMainRoad);
   const bearing = measureBearingFrom(node, segment);
   const precedingCount = roads.filter(road => measureBearingFrom(node, road) < bearing).length;
@@ -30,5 +30,5 @@ export function findSector(node: StreetNode, segment: StreetSegment, side: RoadS
 export function countCrossings(node: StreetNode, fromSector: number, toSector: number): number {
   if (fromSector === toSector) return 0;
   const difference = Math.abs(toSector - fromSector);
-  return Math.min(difference, node.segments.filter(isMainRoad).length - difference);
+  return Math.min(difference, node.mainRoadCount - difference);
 }

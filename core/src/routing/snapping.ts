@@ -10,8 +10,9 @@ import type { Component, StreetGraph, StreetSegment } from './streetGraph';
 export const MAX_SNAP_DISTANCE_M = 200;
 const SEARCH_RADII_M = [40, MAX_SNAP_DISTANCE_M];
 
-/** A pin this close to a way was placed on it. */
-const ON_WAY_DISTANCE_M = 3;
+/** A pin this close to a way's centre line was placed on it. */
+const ON_ROAD_DISTANCE_M = 5;
+const ON_PATH_DISTANCE_M = 2;
 
 /** Added to a way's distance from the pin: a house faces a street, not the alley behind it. */
 const KIND_PENALTIES_M: Record<WayKind, number> = {
@@ -57,7 +58,8 @@ function createPinScorer(pin: Pin): SegmentScorer {
   }
 
   return ({ way: { kind, name } }, distanceM) => {
-    if (distanceM <= ON_WAY_DISTANCE_M) return distanceM;
+    const isRoad = kind === 'street' || kind === 'mainRoad';
+    if (distanceM <= (isRoad ? ON_ROAD_DISTANCE_M : ON_PATH_DISTANCE_M)) return distanceM;
     if (addressStreet === null) return distanceM + KIND_PENALTIES_M[kind];
     if (isAddressStreet(name)) return distanceM;
     return distanceM + KIND_PENALTIES_M[kind] + OTHER_STREET_PENALTY_M;
@@ -101,28 +103,4 @@ export function findNearestWay(
 export function snapPin(graph: StreetGraph, pin: Pin, component?: Component): Snap | null {
   const point = graph.projection.project(pin.position);
   return findBestSnap(graph, point, createPinScorer(pin), component);
-}
-
-/** A small component is usually a path or a yard that was never joined to the streets. */
-const MINOR_COMPONENT_PENALTY_M = 30;
-const UNSNAPPED_PENALTY_M = 10_000;
-
-/** Snaps every pin to the one component that suits them best. Null marks a pin beyond its reach. */
-export function snapPinsToComponent(graph: StreetGraph, pins: Pin[]): (Snap | null)[] {
-  const nearestSnaps = pins.map(pin => snapPin(graph, pin));
-  const nearestComponents = nearestSnaps.map(snap => snap && getComponent(snap.segment));
-  let best = { snaps: nearestSnaps, scoreM: Infinity };
-  for (const component of new Set([graph.largestComponent, ...nearestComponents])) {
-    if (component === null) continue;
-    const snaps = pins.map((pin, index) =>
-      nearestComponents[index] === component ? nearestSnaps[index] : snapPin(graph, pin, component),
-    );
-    const penaltyM = component === graph.largestComponent ? 0 : MINOR_COMPONENT_PENALTY_M;
-    const scoreM = snaps.reduce(
-      (total, snap) => total + (snap === null ? UNSNAPPED_PENALTY_M : snap.scoreM + penaltyM),
-      0,
-    );
-    if (scoreM < best.scoreM) best = { snaps, scoreM };
-  }
-  return best.snaps;
 }

@@ -16,12 +16,12 @@ function isInsideOutline([x, y]: Point, outline: StreetSegment[]): boolean {
 }
 
 function isEntrance({ segments }: StreetNode): boolean {
-  return segments.some(segment => segment.way.squareId !== segments[0].way.squareId);
+  const { squareId } = segments[0].way;
+  return segments.some(segment => segment.way.squareId !== squareId);
 }
 
 function listChords(node: StreetNode, way: StreetWay, outline: StreetSegment[]): StreetSegment[] {
-  return outline
-    .map(edge => edge.start)
+  return [...new Set(outline.flatMap(edge => [edge.start, edge.end]))]
     .filter(target => target !== node && isEntrance(target))
     .map(target => createSegment(way, node, target))
     .filter(chord => !outline.some(edge => areIntersecting(chord, edge)))

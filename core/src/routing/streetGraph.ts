@@ -1,8 +1,8 @@
+import { getBoundsCentre, isInsideBounds } from '../geo/bounds';
 import { measurePointDistance } from '../geo/plane';
-import { getBoundsCentre } from '../geo/bounds';
 import { createProjection } from '../geo/projection';
 import type { Point, Projection } from '../geo/projection';
-import type { Bounds } from '../model/geometry';
+import type { Bounds, LngLat } from '../model/geometry';
 import { createSegmentIndex } from './segmentIndex';
 import type { SegmentIndex } from './segmentIndex';
 import type { NodeKind, StreetWay, WayNode } from './streetWay';
@@ -10,13 +10,20 @@ import type { NodeKind, StreetWay, WayNode } from './streetWay';
 /** A set of nodes that can all be reached on foot from one another. */
 export interface Component {
   lengthM: number;
+  /** True if it runs beyond the graph's `boxes`, where it may join other components. */
+  isClipped: boolean;
 }
 
 export interface StreetNode {
+  index: number;
   point: Point;
   kind: NodeKind;
+  /** False beyond the graph's `boxes`, where the node may have more ways. */
+  isCovered: boolean;
   segments: StreetSegment[];
+  mainRoadCount: number;
   component: Component | null;
+  cachedWalkableSegments: StreetSegment[] | null;
 }
 
 /** The straight line between two consecutive nodes of a way. */
@@ -25,18 +32,25 @@ export interface StreetSegment {
   start: StreetNode;
   end: StreetNode;
   lengthM: number;
+  cachedCost: number | null;
 }
 
+/** A search visits a small part of the graph, so it fills the `cached` fields as it needs them. */
 export interface StreetGraph {
-  /** The area within which the graph has every way. */
-  bounds: Bounds;
+  /** The areas within which the graph has every way. */
+  boxes: Bounds[];
   projection: Projection;
+  nodeCount: number;
   walkableIndex: SegmentIndex;
   mainRoadIndex: SegmentIndex;
   /** The outline of each square, by `squareId`. */
   squareOutlines: Map<string, StreetSegment[]>;
   /** Null if the graph is empty. */
   largestComponent: Component | null;
+}
+
+export function isCovered(position: LngLat, boxes: Bounds[]): boolean {
+  return boxes.some(box => isInsideBounds(position, box));
 }
 
 export function getOtherNode(segment: StreetSegment, node: StreetNode): StreetNode {
@@ -48,7 +62,18 @@ export function isMainRoad(segment: StreetSegment): boolean {
 }
 
 export function createSegment(way: StreetWay, start: StreetNode, end: StreetNode): StreetSegment {
-  return { way, start, end, lengthM: measurePointDistance(start.point, end.point) };
+  return {
+    way,
+    start,
+    end,
+    lengthM: measurePointDistance(start.point, end.point),
+    cachedCost: null,
+  };
+}
+
+function attachSegment(node: StreetNode, segment: StreetSegment): void {
+  node.segments.push(segment);
+  if (isMainRoad(segment)) node.mainRoadCount++;
 }
 
 function linkWay(way: StreetWay, getNode: (wayNode: WayNode) => StreetNode): StreetSegment[] {
@@ -56,18 +81,19 @@ function linkWay(way: StreetWay, getNode: (wayNode: WayNode) => StreetNode): Str
   for (let index = 1; index < way.nodes.length; index++) {
     if (way.nodes[index - 1].id === way.nodes[index].id) continue;
     const segment = createSegment(way, getNode(way.nodes[index - 1]), getNode(way.nodes[index]));
-    segment.start.segments.push(segment);
-    segment.end.segments.push(segment);
+    attachSegment(segment.start, segment);
+    attachSegment(segment.end, segment);
     segments.push(segment);
   }
   return segments;
 }
 
 function labelComponent(firstNode: StreetNode): Component {
-  const component = { lengthM: 0 };
+  const component = { lengthM: 0, isClipped: false };
   const stack = [firstNode];
   firstNode.component = component;
   for (let node = stack.pop(); node !== undefined; node = stack.pop()) {
+    component.isClipped ||= !node.isCovered;
     for (const segment of node.segments) {
       if (!segment.way.isWalkable) continue;
       if (segment.start === node) component.lengthM += segment.lengthM;
@@ -99,14 +125,24 @@ function groupSquareOutlines(waySegments: StreetSegment[][]): Map<string, Street
   return outlines;
 }
 
-export function buildStreetGraph(ways: StreetWay[], bounds: Bounds): StreetGraph {
-  const projection = createProjection(getBoundsCentre(bounds));
+export function buildStreetGraph(ways: StreetWay[], boxes: Bounds[]): StreetGraph {
+  const projection = createProjection(getBoundsCentre(boxes[0]));
   const nodesById = new Map<number, StreetNode>();
+  let nodeCount = 0;
 
   function getNode({ id, position, kind }: WayNode): StreetNode {
     const existingNode = nodesById.get(id);
     if (existingNode !== undefined) return existingNode;
-    const node = { point: projection.project(position), kind, segments: [], component: null };
+    const node = {
+      index: nodeCount++,
+      point: projection.project(position),
+      kind,
+      isCovered: isCovered(position, boxes),
+      segments: [],
+      mainRoadCount: 0,
+      component: null,
+      cachedWalkableSegments: null,
+    };
     // Each segment gets its own copy of a blocked node, so none connects through it.
     if (kind !== 'blocked') nodesById.set(id, node);
     return node;
@@ -114,8 +150,9 @@ export function buildStreetGraph(ways: StreetWay[], bounds: Bounds): StreetGraph
 
   const waySegments = ways.map(way => linkWay(way, getNode)).filter(({ length }) => length > 0);
   return {
-    bounds,
+    boxes,
     projection,
+    nodeCount,
     walkableIndex: createSegmentIndex(waySegments.filter(([first]) => first.way.isWalkable)),
     mainRoadIndex: createSegmentIndex(waySegments.filter(([first]) => isMainRoad(first))),
     squareOutlines: groupSquareOutlines(waySegments),

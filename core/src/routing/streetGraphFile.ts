@@ -12,7 +12,7 @@ const FORMAT_VERSION = 1;
 // A pack's hashes already vouch for the content, and checking every number is slow on a phone.
 const fileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
-  bounds: boundsSchema,
+  boxes: z.array(boundsSchema).min(1),
   ways: z.custom<EncodedWay[]>(Array.isArray),
 });
 
@@ -29,10 +29,10 @@ function renumberNodes(ways: StreetWay[]): StreetWay[] {
   }));
 }
 
-export function serializeStreetGraph(ways: StreetWay[], bounds: Bounds): string {
+export function serializeStreetGraph(ways: StreetWay[], boxes: Bounds[]): string {
   const file: z.infer<typeof fileSchema> = {
     formatVersion: FORMAT_VERSION,
-    bounds,
+    boxes,
     ways: renumberNodes(ways).map(encodeWay),
   };
   return JSON.stringify(file);
@@ -40,6 +40,6 @@ export function serializeStreetGraph(ways: StreetWay[], bounds: Bounds): string 
 
 /** Throws if `text` is not a street graph of a known version. */
 export function parseStreetGraph(text: string): StreetGraph {
-  const { bounds, ways } = fileSchema.parse(JSON.parse(text));
-  return buildStreetGraph(ways.map(decodeWay), bounds);
+  const { boxes, ways } = fileSchema.parse(JSON.parse(text));
+  return buildStreetGraph(ways.map(decodeWay), boxes);
 }

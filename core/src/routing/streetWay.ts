@@ -12,7 +12,7 @@ export interface WayNode {
 }
 
 export interface WayAttributes extends WayDescription {
-  /** False only for a main road closed to walkers, which still makes nearby ways busy. */
+  /** A closed way still forms junctions, and a closed main road still makes nearby ways busy. */
   isWalkable: boolean;
   isTunnel: boolean;
   /** `isLit` and `isUnlit` are both false where lighting is not mapped. */

@@ -3,7 +3,7 @@ import type { MeasuredLine } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
 import type { Point } from '../geo/projection';
 import type { LngLat } from '../model/geometry';
-import type { PathStep } from './searchPaths';
+import type { PathStep } from './pathSearch';
 import { getSegmentPoint } from './segmentGeometry';
 import type { StreetGraph } from './streetGraph';
 

@@ -12,22 +12,22 @@ const KIND_FACTORS: Record<WayKind, number> = {
   square: 1.05,
   footpath: 1.05,
   service: 1.2,
-  mainRoad: 1.5,
+  mainRoad: 3,
   driveway: 3,
   steps: 4,
 };
-const BESIDE_MAIN_ROAD_PENALTY = 8;
+const BESIDE_MAIN_ROAD_PENALTY = 20;
 const SECONDARY_ROAD_PENALTY = 0.2;
 const NO_PAVEMENT_PENALTY = 0.5;
-const NO_MAIN_ROAD_PAVEMENT_PENALTY = 5;
+const NO_MAIN_ROAD_PAVEMENT_PENALTY = 20;
 const UNPAVED_PENALTY = 0.4;
 const UNLIT_PENALTY = 0.7;
 /** Lighting is rarely mapped. Most streets are lit, and many paths are not. */
 const PROBABLY_UNLIT_PENALTY = 0.4;
 
 const STILE_COST = 100;
-const MARKED_CROSSING_COST = 100;
-const UNMARKED_CROSSING_COST = 300;
+const MARKED_CROSSING_COST = 150;
+const UNMARKED_CROSSING_COST = 500;
 
 function getTrafficPenalty(way: WayAttributes): number {
   if (way.kind === 'mainRoad') return way.isCarriagewayOnly ? NO_MAIN_ROAD_PAVEMENT_PENALTY : 0;

@@ -1,4 +1,3 @@
-import { computeBounds, expandBounds } from '@glimmerlane/core/geo/bounds';
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import type { Bounds, LineString, Polygon } from '@glimmerlane/core/model/geometry';
 import { PACK_PATHS } from '@glimmerlane/core/model/pack';
@@ -8,7 +7,9 @@ import { serializeStreetGraph } from '@glimmerlane/core/routing/streetGraphFile'
 import type { Queryable } from '../database/pool';
 import { listBuildingOutlines, listStreetWays } from '../queries/streets';
 import { renderTile } from '../queries/tiles';
+import { listCorridorBoxes, mergeBoxes } from './corridor';
 import { getGlyphRange, listGlyphRanges } from './glyphs';
+import { BUILDING_MIN_ZOOM } from './osm/featureTags';
 import { listTiles } from './tileGrid';
 
 const MAP_MARGIN_M = 300;
@@ -27,12 +28,16 @@ export interface PackMap {
 
 type MapStop = Pick<Stop, 'id' | 'location'>;
 
-/** Includes empty tiles, so that the map finds a file for every request within `mapBounds`. */
-async function buildBasemapFiles(db: Queryable, mapBounds: Bounds): Promise<MapFile[]> {
+/**
+ * Zooms without buildings cover the whole map, and the others its corridor. The two differ only for
+ * a trail that spans kilometres; MapLibre treats a missing tile as empty.
+ */
+async function buildBasemapFiles(db: Queryable, corridor: Bounds[]): Promise<MapFile[]> {
   const files: MapFile[] = [];
   let labelText = '';
   for (let zoom: number = PACK_TILE_ZOOM.min; zoom <= PACK_TILE_ZOOM.max; zoom++) {
-    for (const { z, x, y } of listTiles(mapBounds, zoom)) {
+    const boxes = zoom < BUILDING_MIN_ZOOM ? [mergeBoxes(corridor)] : corridor;
+    for (const { z, x, y } of listTiles(boxes, zoom)) {
       const tile = await renderTile(db, { z, x, y });
       const path = PACK_PATHS.tileTemplate.replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
       files.push({ path, content: tile.content });
@@ -48,11 +53,11 @@ async function buildBasemapFiles(db: Queryable, mapBounds: Bounds): Promise<MapF
   return files;
 }
 
-async function buildStreetGraphFile(db: Queryable, mapBounds: Bounds): Promise<MapFile> {
-  const ways = await listStreetWays(db, [mapBounds]);
+async function buildStreetGraphFile(db: Queryable, corridor: Bounds[]): Promise<MapFile> {
+  const ways = await listStreetWays(db, corridor);
   return {
     path: PACK_PATHS.streetGraph,
-    content: Buffer.from(serializeStreetGraph(ways, mapBounds)),
+    content: Buffer.from(serializeStreetGraph(ways, corridor)),
   };
 }
 
@@ -73,11 +78,10 @@ export async function buildPackMap(
   routeGeometry: LineString,
   stops: MapStop[],
 ): Promise<PackMap> {
-  const positions = [...routeGeometry.coordinates, ...stops.map(stop => toLngLat(stop.location))];
-  const mapBounds = expandBounds(computeBounds(positions), MAP_MARGIN_M);
+  const corridor = listCorridorBoxes(routeGeometry.coordinates, MAP_MARGIN_M);
   return {
-    mapBounds,
-    files: [...(await buildBasemapFiles(db, mapBounds)), await buildStreetGraphFile(db, mapBounds)],
+    mapBounds: mergeBoxes(corridor),
+    files: [...(await buildBasemapFiles(db, corridor)), await buildStreetGraphFile(db, corridor)],
     buildingOutlines: await findBuildingOutlines(db, stops),
   };
 }

@@ -7,7 +7,7 @@ export interface TileCoordinates {
   y: number;
 }
 
-export function findTile([lng, lat]: LngLat, z: number): TileCoordinates {
+function findTile([lng, lat]: LngLat, z: number): TileCoordinates {
   const tileCount = 2 ** z;
   const toIndex = (fraction: number): number =>
     clamp(Math.floor(fraction * tileCount), 0, tileCount - 1);
@@ -15,7 +15,7 @@ export function findTile([lng, lat]: LngLat, z: number): TileCoordinates {
   return { z, x: toIndex(lng / 360 + 0.5), y: toIndex(0.5 - mercatorY / (2 * Math.PI)) };
 }
 
-export function listTiles([west, south, east, north]: Bounds, z: number): TileCoordinates[] {
+function listBoxTiles([west, south, east, north]: Bounds, z: number): TileCoordinates[] {
   const first = findTile([west, north], z);
   const last = findTile([east, south], z);
   const tiles = [];
@@ -23,4 +23,10 @@ export function listTiles([west, south, east, north]: Bounds, z: number): TileCo
     for (let y = first.y; y <= last.y; y++) tiles.push({ z, x, y });
   }
   return tiles;
+}
+
+/** Each tile at zoom `z` that meets any of `boxes`, once. */
+export function listTiles(boxes: Bounds[], z: number): TileCoordinates[] {
+  const tiles = boxes.flatMap(box => listBoxTiles(box, z));
+  return [...new Map(tiles.map(tile => [`${tile.x}/${tile.y}`, tile])).values()];
 }

@@ -54,6 +54,14 @@ export async function getMapBounds(db: Queryable): Promise<Bounds | null> {
   return rows[0]?.bounds ?? null;
 }
 
+/** Changes with every import. */
+export async function getMapRevision(db: Queryable): Promise<string | null> {
+  const { rows } = await db.query<{ revision: string | null }>(
+    'SELECT max(imported_at)::text AS revision FROM map_areas',
+  );
+  return rows[0].revision;
+}
+
 export async function isInImportedArea(db: Queryable, { lng, lat }: LatLng): Promise<boolean> {
   const { rowCount } = await db.query(
     'SELECT FROM map_areas WHERE $1 BETWEEN west AND east AND $2 BETWEEN south AND north LIMIT 1',

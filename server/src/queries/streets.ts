@@ -17,14 +17,14 @@ function createPinValues(positions: LngLat[]): [number[], number[], number] {
   return [positions.map(([lng]) => lng), positions.map(([, lat]) => lat), MAX_BUILDING_DISTANCE_M];
 }
 
-/** The whole of every way whose bounding box meets one of `areas`, in a stable order. */
-export async function listStreetWays(db: Queryable, areas: Bounds[]): Promise<StreetWay[]> {
-  const boxes = areas.map((_area, index) => `make_mercator_box($${index + 1})`);
+/** The whole of every way whose bounding box meets one of `boxes`, in a stable order. */
+export async function listStreetWays(db: Queryable, boxes: Bounds[]): Promise<StreetWay[]> {
+  const boxExpressions = boxes.map((_box, index) => `make_mercator_box($${index + 1})`);
   const { rows } = await db.query<{ features: EncodedWay[][] | null }>(
     `SELECT json_agg(street_ways ORDER BY id) AS features
      FROM map_features
-     WHERE street_ways IS NOT NULL AND geometry && ANY (ARRAY[${boxes.join(', ')}])`,
-    areas,
+     WHERE street_ways IS NOT NULL AND geometry && ANY (ARRAY[${boxExpressions.join(', ')}])`,
+    boxes,
   );
   return (rows[0].features ?? []).flat().map(decodeWay);
 }
@@ -35,13 +35,15 @@ export async function listAddressStreets(
   positions: LngLat[],
 ): Promise<(string | null)[]> {
   const { rows } = await db.query<{ street: string | null }>(
-    `SELECT (
+    `WITH pins AS MATERIALIZED (${PINS_SQL})
+     SELECT (
        SELECT address_street FROM map_features
-       WHERE address_street IS NOT NULL AND ST_DWithin(geometry, point, radius)
-       ORDER BY ST_Distance(geometry, point), id
+       WHERE address_street IS NOT NULL AND geometry && ST_Expand(point, radius)
+         AND geometry <-> point <= radius
+       ORDER BY geometry <-> point, id
        LIMIT 1
      ) AS street
-     FROM (${PINS_SQL}) pin
+     FROM pins
      ORDER BY ordinality`,
     createPinValues(positions),
   );
@@ -54,14 +56,16 @@ export async function listBuildingOutlines(
   positions: LngLat[],
 ): Promise<(Polygon | null)[]> {
   const { rows } = await db.query<{ outline: Polygon | null }>(
-    `SELECT (
+    `WITH pins AS MATERIALIZED (${PINS_SQL})
+     SELECT (
        SELECT ST_AsGeoJSON(ST_ForcePolygonCCW(ST_Transform(part.geom, 4326)), 7)::json
        FROM map_features, ST_Dump(geometry) part
-       WHERE layer = 'buildings' AND ST_DWithin(geometry, point, radius)
-       ORDER BY ST_Distance(part.geom, point), id
+       WHERE layer = 'buildings' AND geometry && ST_Expand(point, radius)
+         AND geometry <-> point <= radius
+       ORDER BY part.geom <-> point, id
        LIMIT 1
      ) AS outline
-     FROM (${PINS_SQL}) pin
+     FROM pins
      ORDER BY ordinality`,
     createPinValues(positions),
   );

@@ -1,4 +1,3 @@
-import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { SERVER_MAP } from '@glimmerlane/core/model/tiles';
 import type { Queryable } from '../database/pool';
 import type { TileCoordinates } from '../maps/tileGrid';
@@ -9,7 +8,6 @@ const LOWER_ZOOM_EXTENT = 2048;
 const BUFFER_SHARE = 1 / 64;
 /** Bounds the work for one tile; features that first appear at higher zooms are dropped first. */
 const MAX_FEATURE_COUNT = 20_000;
-const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 export interface VectorTile {
   /** Uncompressed; empty where there is nothing to draw. */
@@ -19,23 +17,18 @@ export interface VectorTile {
 }
 
 /** Features that share a class and a name become one, which shortens tiles and joins labels. */
-export async function renderTile(
-  db: Queryable,
-  { z, x, y }: TileCoordinates,
-  featureBounds = WORLD_BOUNDS,
-): Promise<VectorTile> {
+export async function renderTile(db: Queryable, { z, x, y }: TileCoordinates): Promise<VectorTile> {
   const extent = z === SERVER_MAP.maxZoom ? MAX_ZOOM_EXTENT : LOWER_ZOOM_EXTENT;
   const { rows } = await db.query<{ content: Buffer; labelText: string | null }>(
     `WITH features AS (
        SELECT id, layer, class, name, geometry FROM map_features
        WHERE min_zoom <= $1::int
          AND geometry && ST_TileEnvelope($1, $2, $3, margin => $4)
-         AND geometry && make_mercator_box($5)
        ORDER BY min_zoom, id
-       LIMIT $6
+       LIMIT $5
      ), clipped AS MATERIALIZED (
        SELECT id, layer, class, name,
-              ST_AsMVTGeom(geometry, ST_TileEnvelope($1, $2, $3), $7, ($7::int * $4)::int) AS geometry
+              ST_AsMVTGeom(geometry, ST_TileEnvelope($1, $2, $3), $6, ($6::int * $4)::int) AS geometry
        FROM features
      ), grouped AS (
        SELECT layer, class, name,
@@ -43,7 +36,7 @@ export async function renderTile(
        FROM clipped WHERE geometry IS NOT NULL
        GROUP BY layer, class, name
      )
-     SELECT ST_AsMVT(feature, layer, $7 ORDER BY feature.class, feature.name) AS content,
+     SELECT ST_AsMVT(feature, layer, $6 ORDER BY feature.class, feature.name) AS content,
             string_agg(feature.name, '') AS "labelText"
      FROM grouped, LATERAL (
        SELECT class, name,
@@ -51,7 +44,7 @@ export async function renderTile(
      ) feature
      GROUP BY layer
      ORDER BY layer`,
-    [z, x, y, BUFFER_SHARE, featureBounds, MAX_FEATURE_COUNT, extent],
+    [z, x, y, BUFFER_SHARE, MAX_FEATURE_COUNT, extent],
   );
   return {
     content: Buffer.concat(rows.map(row => row.content)),

@@ -71,7 +71,7 @@ function readWayKind(tags: Tags): WayKind | null {
 /** Null for a way that the router has no use for. */
 export function readWayAttributes(featureId: string, tags: Tags): WayAttributes | null {
   const kind = readWayKind(tags);
-  if (kind === null || (kind !== 'mainRoad' && !isWalkable(tags))) return null;
+  if (kind === null) return null;
   return {
     kind,
     name: readName(tags, 'name') ?? (kind === 'mainRoad' ? readName(tags, 'ref') : null),
