@@ -47,8 +47,8 @@ function drawBulb(color: string): string {
 function drawFlare(color: string): string {
   return drawImage(
     44,
-    `${drawGlow(color, 22, 0.95)}
-    <path d="M0 -13Q1 -1 13 0Q1 1 0 13Q-1 1 -13 0Q-1 -1 0 -13Z" transform="rotate(45)" fill="${colors.white}"/>`,
+    `${drawGlow(color, 22, 0.85)}
+    <path d="M0 -16L1.3 -1.3L16 0L1.3 1.3L0 16L-1.3 1.3L-16 0L-1.3 -1.3Z" transform="rotate(45)" fill="${colors.white}"/>`,
   );
 }
 

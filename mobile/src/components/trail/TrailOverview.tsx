@@ -7,6 +7,7 @@ import { Banner } from '../kit/Banner';
 import { Screen } from '../kit/Screen';
 import { TrailPreviewMap } from '../map/TrailPreviewMap';
 import { TrailGallery } from '../photo/TrailGallery';
+import { StartWalkActions } from '../walk/StartWalkActions';
 import { GuidePicker } from './GuidePicker';
 import { HeroScrollView } from './HeroScrollView';
 import { TrailStatistics, TrailTags } from './TrailFacts';
@@ -25,7 +26,16 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
     detail.isOffline || pack?.packVersion === trail.packVersion ? pack : undefined;
 
   return (
-    <Screen isScrollable={false}>
+    <Screen
+      isScrollable={false}
+      footer={
+        <StartWalkActions
+          trailId={trail.id}
+          publishedVersion={trail.packVersion}
+          guide={guideChoice.guide}
+        />
+      }
+    >
       <HeroScrollView
         title={trail.name}
         hero={<TrailPreviewMap trail={trail} pack={basemapPack} />}

@@ -89,7 +89,7 @@ export function createHaloLayer(range: ActiveRange): OverlayLayer {
       'circle-color': selectByBulbColor(bulbColors),
       'circle-radius': 28,
       'circle-blur': 1,
-      'circle-opacity': interpolateByZoom(16, 0, 17, 0.32),
+      'circle-opacity': interpolateByZoom(16, 0, 17, 0.18),
     },
   };
 }
