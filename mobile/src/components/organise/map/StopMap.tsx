@@ -96,7 +96,7 @@ export function StopMap({
         busyZones={serverDraft?.busyZones ?? NO_BUSY_ZONES}
         padding={{ top: topHeight, bottom: bottomHeight }}
         onMapPress={placeStop}
-        onStopPress={stopId => !isMoving && selectStop(stopId)}
+        onStopPress={isMoving ? undefined : selectStop}
       />
       <View style={[layout.overlay, styles.panels]}>
         <View
