@@ -5,8 +5,9 @@ import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 import { FLITE_VOICES } from './flite';
 import { getMp3DurationMs, MP3_FORMAT } from './mp3';
-import { normalizeText, splitSentences, transliterateText } from './normalizeText';
+import { normalizeText, splitSentences } from './normalizeText';
 import type { RenderTask } from './renderClip';
+import { respellForFlite } from './respellForFlite';
 import { createSentenceCache } from './sentenceCache';
 import { runSpeechCommand } from './speechCommand';
 
@@ -46,6 +47,7 @@ export function createSpeechService({
 }: SpeechSettings): SpeechService {
   const readThroughCache = createSentenceCache(mediaDirectory);
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
+  const shutdownController = new AbortController();
   const queue = new PQueue({ concurrency: threadCount });
   const threadPool = new Piscina<RenderTask, Uint8Array>({
     filename: new URL('./speechWorker.js', import.meta.url).href,
@@ -56,13 +58,16 @@ export function createSpeechService({
   });
 
   function getSentences(text: string): string[] {
-    const spokenText = normalizeText(text);
-    return splitSentences(speechCommand ? spokenText : transliterateText(spokenText));
+    const sentences = splitSentences(normalizeText(text));
+    // Transliteration can lengthen a sentence or empty it, so the result is split again.
+    return speechCommand ? sentences : sentences.map(respellForFlite).flatMap(splitSentences);
   }
 
   async function createTask(guide: Guide, text: string): Promise<RenderTask> {
+    const { signal } = shutdownController;
+    signal.throwIfAborted();
     if (!speechCommand) return { guide, text };
-    const command = { template: speechCommand, timeoutMs: commandTimeoutMs };
+    const command = { template: speechCommand, timeoutMs: commandTimeoutMs, signal };
     return { wavBytes: await runSpeechCommand(command, guide, text) };
   }
 
@@ -90,6 +95,9 @@ export function createSpeechService({
       return { mp3, durationMs: getMp3DurationMs(mp3) };
     },
 
-    close: () => threadPool.close(),
+    async close() {
+      shutdownController.abort();
+      await threadPool.close();
+    },
   };
 }

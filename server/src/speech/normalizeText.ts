@@ -1,5 +1,3 @@
-import anyAscii from 'any-ascii';
-
 const MAX_SENTENCE_LENGTH = 240;
 const SENTENCE_CHUNK_PATTERN = new RegExp(
   `\\S.{0,${MAX_SENTENCE_LENGTH - 1}}(?=\\s|$)|\\S{${MAX_SENTENCE_LENGTH}}`,
@@ -28,35 +26,45 @@ function spellRoadNumber(roadNumber: string): string {
   return [...roadNumber].join(' ').replace(/^A/, 'Ay');
 }
 
-/** Rewrites `text` as the words to say. Emoji and markup characters are dropped. */
-export function normalizeText(text: string): string {
+function normalizePunctuation(text: string): string {
   return text
     .replace(/[‘’]/g, "'")
     .replace(/…/g, '.')
     .replace(/\s[-–]\s|—/g, ', ')
-    .replace(/&/g, ' and ')
-    .replace(/£(\d+)\.(\d\d)\b/g, '£$1 $2')
-    .replace(/£(\d+(?:,\d{3})*)/g, (_, amount) => (amount === '1' ? '1 pound' : `${amount} pounds`))
+    .replace(/(?<=[\p{L}\p{N}])[ \r]*\n\s*\n/gu, '. ')
+    .replace(/\bho(?:[\s-]+ho\b)+/gi, match => match.split(/[\s-]+/).join(', '));
+}
+
+function expandNumbers(text: string): string {
+  return text
+    .replace(/£(\d+)\.(\d\d)\b/g, (_, pounds, pence) => `£${pounds} ${Number(pence) || ''}`)
+    .replace(/£(\d+(?:,\d{3})*)/g, (_, pounds) => (pounds === '1' ? '1 pound' : `${pounds} pounds`))
     .replace(/(?:\bNo\.?\s?|#)(?=\d)/g, 'number ')
     .replace(/(\d)\s?km\b/g, '$1 kilometers')
     .replace(/(\d)\s?m\b/g, '$1 meters')
     .replace(/metre(s?)\b/g, 'meter$1')
-    .replace(/\b[ABM]\d{1,4}\b/g, spellRoadNumber)
-    .replace(/\bho(?:[\s-]+ho\b)+/gi, laugh => laugh.split(/[\s-]+/).join(', '))
+    .replace(/\b[ABM]\d{1,4}\b/g, spellRoadNumber);
+}
+
+/** "St" and "Dr" are titles before a name, unless they end a street name and its sentence. */
+function expandAbbreviations(text: string): string {
+  return text
+    .replace(/&/g, ' and ')
     .replace(/\b(Mrs?|Ms)\./g, '$1')
-    .replace(/(?<!\p{Lu}\p{L}+ )\bSt\.(?= \p{Lu})|\bSt(?= \p{Lu})/gu, 'Saint')
-    .replace(/(?<!\p{Lu}\p{L}+ )\bDr\.(?= \p{Lu})|\bDr(?= \p{Lu})/gu, 'Doctor')
-    .replace(ABBREVIATION_PATTERN, abbreviation => ABBREVIATIONS[abbreviation])
-    .replace(/(?<=[\p{L}\p{N}]) *\n\s*\n/gu, '. ')
+    .replace(/(?<!\p{Lu}\p{L}+ )\b(St|Dr)\.(?= \p{Lu})/gu, '$1')
+    .replace(/\b(St|Dr)\.(?= \p{Lu}\p{L}{2,}'s)/gu, '$1')
+    .replace(/\bSt(?= \p{Lu})/gu, 'Saint')
+    .replace(/\bDr(?= \p{Lu})/gu, 'Doctor')
+    .replace(ABBREVIATION_PATTERN, abbreviation => ABBREVIATIONS[abbreviation]);
+}
+
+/** Rewrites `text` as the words to say. Emoji and markup characters are dropped. */
+export function normalizeText(text: string): string {
+  return expandAbbreviations(expandNumbers(normalizePunctuation(text)))
     .replace(/[^\p{L}\p{Mn}\p{Mc}\p{N}.,!?;:'%$-]|\p{Variation_Selector}/gu, ' ')
     .replace(/ +/g, ' ')
     .replace(/ (?=[.,!?;:])/g, '')
     .trim();
-}
-
-/** The built-in synthesiser reads ASCII only. */
-export function transliterateText(text: string): string {
-  return anyAscii(text);
 }
 
 /** Splits normalised text into units of synthesis, leaving out those with no letter or digit. */
