@@ -1,7 +1,7 @@
 import { getPointAt } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
 import { measureBearing, measureTurnAngle } from '../geo/plane';
-import type { PathJunction, PathSection, StreetPath } from '../routing/plannedRoute';
+import type { PathJunction, PathSection } from '../routing/plannedRoute';
 
 export interface Spur {
   startM: number;
