@@ -1,14 +1,20 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import { encodeCode, TRAIL_ID_LENGTH } from '@glimmerlane/core/model/ids';
 import type { ApiClient } from '@glimmerlane/mobile/src/api/ApiClient';
 import { createApiClient } from '@glimmerlane/mobile/src/api/createApiClient';
-import { createUuid } from './samplePack';
-import { SAMPLE_HOUSE_POINTS, toSampleLocation } from './sampleStreets';
+import { createUuid, sampleProjection } from './samplePack';
 
 const PUBLISH_POLL_INTERVAL_MS = 25;
+/** Beside three of `SAMPLE_TOWN`'s streets. */
+const STOP_POINTS: Point[] = [
+  [60, 12],
+  [212, 80],
+  [120, 212],
+];
 
 /** The app's own API client, with a fixed token or none. */
 export function createClient(apiUrl: string, token: string | null = null) {
@@ -27,12 +33,12 @@ export function createTrailId() {
 }
 
 /** Ids are `createUuid(1)` onwards. The first three hide a letter; the second is a photo point. */
-export function createStops(points: Point[] = SAMPLE_HOUSE_POINTS.slice(0, 3)) {
+export function createStops(points = STOP_POINTS) {
   return points.map((point, index) => ({
     id: createUuid(index + 1),
     order: index + 1,
     name: `House ${index + 1}`,
-    location: toSampleLocation(point),
+    location: toLatLng(sampleProjection.unproject(point)),
     radiusM: 25,
     lookFor: '',
     about: '',

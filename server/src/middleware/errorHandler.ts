@@ -36,7 +36,7 @@ export function createErrorHandler(logger: Pick<Logger, 'error'>): ErrorRequestH
   return (error, request, response, _next) => {
     const body = toErrorBody(error);
     const status = ERROR_STATUSES[body.code];
-    if (status >= 500) {
+    if (status >= 500 && !(error instanceof RequestError)) {
       const { method, route } = request;
       logger.error({ method, route: route?.path, error: describeError(error) }, 'Request failed');
     }
