@@ -1,4 +1,4 @@
-import { computeBounds } from '@glimmerlane/core/geo/bounds';
+import { computeBounds, expandBounds } from '@glimmerlane/core/geo/bounds';
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import type { Bounds } from '@glimmerlane/core/model/geometry';
 import type { TrailSummary } from '@glimmerlane/core/model/trail';
@@ -20,9 +20,11 @@ interface ExploreTarget {
 
 const WORLD_BOUNDS: Bounds = [-130, -40, 130, 70];
 const MAX_OVERVIEW_ZOOM = 16;
+/** Trail bounds enclose only the pins, and a route spreads round its pin. */
+const ROUTE_MARGIN_M = 150;
 
 function computeTrailBounds(trails: TrailSummary[]): Bounds | null {
-  const positions = trails.flatMap(trail => [toLngLat(trail.centre), ...trail.routeOutline]);
+  const positions = trails.map(trail => toLngLat(trail.centre));
   return positions.length > 0 ? computeBounds(positions) : null;
 }
 
@@ -41,7 +43,8 @@ export function useExploreTarget(): ExploreTarget {
     (isLoading ? null : WORLD_BOUNDS);
 
   const target = useMemo(() => {
-    if (Array.isArray(view)) return { bounds: view, maxZoom: MAX_OVERVIEW_ZOOM };
+    if (Array.isArray(view))
+      return { bounds: expandBounds(view, ROUTE_MARGIN_M), maxZoom: MAX_OVERVIEW_ZOOM };
     return view && createPointTarget(view.centre, view.zoom);
   }, [view]);
   return { target, trailBounds, refetchCoverage: refetch };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,9 +22,10 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
   const { trail, publishedTrail, pack, isUnpublished } = detail;
   const { t } = useTranslation();
   const guideChoice = useGuideChoice(detail);
-  // An older pack's tiles may not cover a route that has since moved.
-  const basemapPack =
-    detail.isOffline || pack?.packVersion === trail.packVersion ? pack : undefined;
+  // A download that finishes here must not reload the map.
+  const [initialPack] = useState(pack);
+  const isInitialPackCurrent = initialPack?.packVersion === trail.packVersion;
+  const basemapPack = detail.isOffline || isInitialPackCurrent ? pack : undefined;
 
   return (
     <Screen
