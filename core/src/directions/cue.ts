@@ -1,7 +1,11 @@
 import type { BusyZone } from '../model/route';
 import type { Stop } from '../model/stop';
 import type { WayDescription } from '../routing/plannedRoute';
+import { ANNOUNCEMENT_DISTANCE_M } from './manoeuvre';
 import type { Manoeuvre, Side } from './manoeuvre';
+
+/** Separates two cues that would coincide, so that their order is defined. */
+export const MIN_LINE_SPACING_M = 0.5;
 
 /** Which way to leave the first stop, where the walker has no direction of travel yet. */
 export interface Departure {
@@ -57,3 +61,12 @@ interface FinishCue extends BaseCue {
 
 /** Something to say at a point of the route, before a guide puts it into words. */
 export type Cue = InstructionCue | StopCue | ComfortCue | BusyRoadCue | FinishCue;
+
+/** Whether a line at `atRouteM` fires before the walker has taken `step`. */
+export function firesBeforeStep(atRouteM: number, step: Step | undefined): boolean {
+  return (
+    step !== undefined &&
+    step.kind !== 'depart' &&
+    atRouteM - ANNOUNCEMENT_DISTANCE_M < step.atRouteM
+  );
+}

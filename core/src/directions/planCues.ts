@@ -4,25 +4,25 @@ import type { PlannedRoute } from '../routing/plannedRoute';
 import { getWayAfter, toCourseDistance } from './course';
 import type { Course } from './course';
 import { createCourse } from './createCourse';
-import type { ComfortCue, Cue, InstructionCue, Step, StopCue } from './cue';
+import { firesBeforeStep, MIN_LINE_SPACING_M } from './cue';
+import type { ComfortCue, Cue, InstructionCue } from './cue';
 import { findManoeuvres } from './findManoeuvres';
-import { findStopBetween, joinSteps, STOP_AT_CORNER_M } from './joinSteps';
-import { describeDeparture, findDisplaySide } from './locateDisplay';
+import { findStopBetween, joinSteps } from './joinSteps';
+import { describeDeparture } from './locateDisplay';
 import { ANNOUNCEMENT_DISTANCE_M } from './manoeuvre';
+import { planStops } from './planStops';
 import { getCompassPoint } from './wordStep';
 
-/** The distance walked while a stop is announced. */
-const STOP_ANNOUNCEMENT_M = 8;
-const MIN_LINE_SPACING_M = 0.5;
 const MAX_SILENT_DISTANCE_M = 180;
+/** Keeps OpenStreetMap's seven-decimal coordinates away from a rounding boundary. */
+const ROUNDING_OFFSET_DEG = 5e-8;
 
 /** The position to about a metre, which other changes to the route leave unchanged. */
 function formatPosition(course: Course, atRouteM: number): string {
   const point = getPointAt(course.line, toCourseDistance(course, atRouteM));
-  // The offset keeps OpenStreetMap's seven-decimal coordinates away from a rounding boundary.
   return course.line.projection
     .unproject(point)
-    .map(degrees => (degrees + 5e-8).toFixed(5))
+    .map(degrees => (degrees + ROUNDING_OFFSET_DEG).toFixed(5))
     .join(',');
 }
 
@@ -30,15 +30,6 @@ function createInstructionKey(course: Course, [first, second]: InstructionCue['s
   const bearing = first.kind === 'depart' ? first.bearing : first.approachBearing;
   const directions = second ? `${first.direction}+${second.direction}` : first.direction;
   return `turn:${formatPosition(course, first.atRouteM)}:${getCompassPoint(bearing)}:${directions}`;
-}
-
-/** Whether a line at `atRouteM` fires before the walker has taken `step`. */
-function firesBeforeStep(atRouteM: number, step: Step | undefined): boolean {
-  return (
-    step !== undefined &&
-    step.kind !== 'depart' &&
-    atRouteM - ANNOUNCEMENT_DISTANCE_M < step.atRouteM
-  );
 }
 
 function planInstructions(route: PlannedRoute, course: Course): InstructionCue[] {
@@ -59,41 +50,6 @@ function planInstructions(route: PlannedRoute, course: Course): InstructionCue[]
       steps,
       stopId: findStopBetween(route.stops, heardFromM, cornerM)?.stopId ?? null,
       isFollowOn: firesBeforeStep(cornerM, previousStep),
-    };
-  });
-}
-
-function getStopPosition(index: number, stopCount: number): StopCue['position'] {
-  if (index === 0) return 'first';
-  return index === stopCount - 1 ? 'last' : 'middle';
-}
-
-function planStops(
-  route: PlannedRoute,
-  course: Course,
-  stops: Stop[],
-  instructions: InstructionCue[],
-): StopCue[] {
-  return route.stops.map((routeStop, index) => {
-    const stop = stops.find(({ id }) => id === routeStop.stopId);
-    if (!stop) throw new Error(`The route's stop ${routeStop.stopId} is missing from stops`);
-    const isBeforeStop = ({ steps }: InstructionCue): boolean =>
-      steps[0].atRouteM + STOP_AT_CORNER_M < routeStop.atRouteM;
-    const previous = instructions.findLast(isBeforeStop);
-    const next = instructions.find(instruction => !isBeforeStop(instruction));
-    // A turn interrupts a stop's announcement, so the announcement moves clear of the next turn.
-    const atRouteM = Math.max(
-      Math.min(routeStop.atRouteM, (next?.atRouteM ?? Infinity) - STOP_ANNOUNCEMENT_M),
-      previous ? previous.atRouteM + MIN_LINE_SPACING_M : 0,
-    );
-    return {
-      type: 'stop',
-      key: `stop:${stop.id}`,
-      atRouteM,
-      stop,
-      position: getStopPosition(index, route.stops.length),
-      side: findDisplaySide(course, routeStop),
-      isFollowOn: firesBeforeStep(atRouteM, previous?.steps.at(-1)),
     };
   });
 }

@@ -1,26 +1,33 @@
 import type { StopCue } from './cue';
 
-const SIDE_PHRASES = { left: 'on your left', right: 'on your right', ahead: 'straight ahead' };
+const LOCATIONS = {
+  left: ['coming up on your left', 'on your left'],
+  right: ['coming up on your right', 'on your right'],
+  ahead: ['straight ahead'],
+  unknown: ['just along here'],
+};
 const UNNAMED_SUBJECTS = {
   first: 'our first stop',
   middle: 'our next stop',
   last: 'our last stop',
 };
 
-/** Wordings of a stop's announcement, from the most to the least informative. */
-export function wordStop({ stop, position, side, isFollowOn }: StopCue): string[] {
+function listSubjects({ stop, position }: StopCue): string[] {
   const unnamedSubject = UNNAMED_SUBJECTS[position];
-  const location = side ? SIDE_PHRASES[side] : 'just here';
-  const wordLocation = (subject: string): string =>
-    `${isFollowOn ? 'then ' : ''}${subject} is ${location}`;
-
   // Closing punctuation would end the sentence after the name.
   const name = stop.name.replace(/[.!?]+$/, '');
-  if (!/[\p{L}\p{N}]/u.test(name)) return [wordLocation(unnamedSubject)];
-  const namedWordings = {
-    first: [`we start at ${name}`],
-    middle: [wordLocation(name)],
-    last: [wordLocation(`${unnamedSubject}, ${name},`), wordLocation(name)],
-  };
-  return [...namedWordings[position], wordLocation(unnamedSubject)];
+  if (!/[\p{L}\p{N}]/u.test(name)) return [unnamedSubject];
+  return position === 'last'
+    ? [`${unnamedSubject}, ${name},`, name, unnamedSubject]
+    : [name, unnamedSubject];
+}
+
+/** Wordings of a stop's announcement, from the most to the least informative. */
+export function wordStop(cue: StopCue): string[] {
+  const subjects = listSubjects(cue);
+  if (cue.position === 'first') return subjects.map(subject => `we start at ${subject}`);
+  const prefix = cue.isFollowOn ? 'after that, ' : '';
+  return subjects.flatMap(subject =>
+    LOCATIONS[cue.side ?? 'unknown'].map(location => `${prefix}${subject} is ${location}`),
+  );
 }

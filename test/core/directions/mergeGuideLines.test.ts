@@ -42,7 +42,10 @@ test('an edit is dropped when the same turn is made from another approach', () =
 
 test("an edit of a stop's announcement follows the stop when it moves", () => {
   expect(editAndReroute(original.announcements[1], START, [110, 50])).toMatchObject([
-    { stopId: original.stops[1].id, atRouteM: expect.closeTo(110, 0) },
+    {
+      stopId: original.stops[1].id,
+      atRouteM: expect.closeTo(original.announcements[1].atRouteM - 30, 0),
+    },
   ]);
 });
 
