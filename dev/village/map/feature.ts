@@ -1,0 +1,17 @@
+import { createProjection } from '@glimmerlane/core/geo/projection';
+import type { Point } from '@glimmerlane/core/geo/projection';
+
+/** The origin is on open moorland, so the village does not cover a real settlement. */
+export const villageProjection = createProjection([-3.19, 52.28]);
+
+export type Tags = Record<string, string>;
+
+/** An OpenStreetMap node (one point) or way. Features that share a point share its node. */
+export interface Feature {
+  points: Point[];
+  tags: Tags;
+}
+
+export function createArea(corners: Point[], tags: Tags): Feature {
+  return { points: [...corners, corners[0]], tags };
+}
