@@ -40,6 +40,13 @@ export async function createDatabaseIfMissing(databaseName: string): Promise<voi
   }
 }
 
+/** `templateName` must have no open connections. */
+export async function copyDatabase(templateName: string, databaseName: string): Promise<void> {
+  await runMaintenanceQuery(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  );
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runMaintenanceQuery(
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
