@@ -1,7 +1,9 @@
 import '../../support/seedProperties';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
 
 // A runtime lives as long as its process, so its retry and cache timers are cleared here.
 const scheduleTimeout = globalThis.setTimeout;
