@@ -57,8 +57,8 @@ export function locateOnRoute(transition: Transition, fix: Fix): void {
     return;
   }
 
-  const { route, stops } = trail;
-  const surroundings = { route, stops, passes, unvisitedStops: state.unvisitedStops };
+  const { route, grid } = trail;
+  const surroundings = { route, grid, passes, unvisitedStops: state.unvisitedStops };
   state.tracker = state.tracker
     ? updateTracker(surroundings, state.tracker, fix)
     : startTracker(surroundings, fix, getRouteProgressM(state));

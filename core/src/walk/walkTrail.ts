@@ -7,6 +7,8 @@ import type { BusyZone } from '../model/route';
 import { sortByRoute } from './routeOrder';
 import { sortByOrder } from './stopOrder';
 import type { WalkStop } from './stopOrder';
+import { createRouteGrid } from './tracking/routeGrid';
+import type { RouteCell } from './tracking/routeGrid';
 import { indexLine } from './tracking/routeIndex';
 import type { IndexedLine } from './tracking/routeIndex';
 
@@ -43,6 +45,7 @@ export interface TrailStop extends WalkStop {
 /** A trail indexed for the engine. Every list is in route order. */
 export interface WalkTrail {
   route: IndexedLine;
+  grid: RouteCell[];
   stops: TrailStop[];
   lines: Record<TriggerType, WalkLine[]>;
   busyZones: (WalkZone & { bounds: Bounds })[];
@@ -55,12 +58,14 @@ export function prepareWalkTrail(
   planDetour: DetourPlanner | null = null,
 ): WalkTrail {
   const route = indexLine(routeGeometry.coordinates);
+  const sortedStops = sortByRoute(sortByOrder(stops));
   function listLines(triggerType: TriggerType): WalkLine[] {
     return sortByRoute(guideLines.filter(line => line.triggerType === triggerType));
   }
   return {
     route,
-    stops: sortByRoute(sortByOrder(stops)).map(stop => ({
+    grid: createRouteGrid(route, sortedStops),
+    stops: sortedStops.map(stop => ({
       ...stop,
       point: route.projection.project(toLngLat(stop.location)),
     })),

@@ -1,10 +1,11 @@
-import type { MeasuredLine } from '../../geo/measuredLine';
 import type { Fix } from '../fix';
-import { correctHypothesis, createBelief } from './hypothesis';
+import { normaliseHypotheses } from './hypothesis';
 import type { Direction, Hypothesis } from './hypothesis';
-import { normaliseMixture, reduceMixture } from './mixture';
-import type { RoutePass } from './routeIndex';
+import type { Surroundings } from './surroundings';
 
+/** Hypotheses are placed on each side of a pass, a third of a sigma apart. */
+const SAMPLES_PER_SIDE = 7;
+const SAMPLE_SPACING_SIGMAS = 1 / 3;
 const TRAVEL_TOLERANCE_M = 15;
 const TRAVEL_TOLERANCE_SHARE = 0.15;
 const REVERSAL_PROBABILITY = 0.02;
@@ -15,7 +16,6 @@ const STANDING_PROBABILITY = 0.2;
 export interface RelocationPrior {
   lastProgressM: number;
   direction: Direction;
-  paceMps: number;
   /** The range of distances that the family has probably walked since `lastProgressM`. */
   minTravelM: number;
   maxTravelM: number;
@@ -35,28 +35,32 @@ function weighDirection(prior: RelocationPrior, passM: number, direction: Direct
   return probability * weighTravel(prior, direction * advanceM);
 }
 
-/** Starts fresh hypotheses wherever the route passes the fix. `passes` must not be empty. */
+function listCandidateDistancesM({ grid, passes }: Surroundings, fix: Fix): number[] {
+  const distancesM = new Set<number>();
+  for (const pass of passes) {
+    for (let index = -SAMPLES_PER_SIDE; index <= SAMPLES_PER_SIDE; index++) {
+      distancesM.add(Math.round(pass.atRouteM + index * SAMPLE_SPACING_SIGMAS * fix.driftSigmaM));
+    }
+  }
+  return [...distancesM].filter(atRouteM => atRouteM >= 0 && atRouteM < grid.length);
+}
+
+/** Starts fresh hypotheses wherever the route passes the fix. */
 export function relocate(
-  route: MeasuredLine,
-  passes: RoutePass[],
+  surroundings: Surroundings,
   fix: Fix,
   prior: RelocationPrior,
 ): Hypothesis[] {
-  const hypotheses = passes.flatMap(({ atRouteM }) => {
-    const belief = createBelief(atRouteM, prior.paceMps, fix.driftSigmaM);
-    const { hypothesis } = correctHypothesis(
-      route,
-      { weight: 1, direction: 1, motion: 'walking', viewedStopM: null, belief },
-      fix.point,
-      1,
-    );
-    return ([1, -1] as const).flatMap((direction): Hypothesis[] => {
-      const weight = hypothesis.weight * weighDirection(prior, atRouteM, direction);
-      return [
-        { ...hypothesis, direction, weight: weight * (1 - STANDING_PROBABILITY) },
-        { ...hypothesis, direction, weight: weight * STANDING_PROBABILITY, motion: 'standing' },
-      ];
+  const hypotheses = listCandidateDistancesM(surroundings, fix).flatMap(atRouteM => {
+    const [x, y] = surroundings.grid[atRouteM].point;
+    const driftEastM = fix.point[0] - x;
+    const driftNorthM = fix.point[1] - y;
+    const likelihood = Math.exp(-(driftEastM ** 2 + driftNorthM ** 2) / (2 * fix.driftSigmaM ** 2));
+    return ([1, -1] as const).map(direction => {
+      const weight = likelihood * weighDirection(prior, atRouteM, direction);
+      const standingWeight = weight * STANDING_PROBABILITY;
+      return { atRouteM, direction, weight, standingWeight, driftEastM, driftNorthM };
     });
   });
-  return normaliseMixture(reduceMixture(hypotheses));
+  return normaliseHypotheses(hypotheses);
 }

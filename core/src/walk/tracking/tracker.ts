@@ -1,148 +1,114 @@
 import { getPointAt } from '../../geo/measuredLine';
-import { clamp, measurePointDistance } from '../../geo/plane';
+import { measurePointDistance } from '../../geo/plane';
 import type { Fix } from '../fix';
-import {
-  correctHypothesis,
-  getPaceMps,
-  getProgressM,
-  predictHypothesis,
-  TYPICAL_PACE_MPS,
-} from './hypothesis';
-import type { Correction, Hypothesis } from './hypothesis';
-import { normaliseMixture, reduceMixture, sumWeights } from './mixture';
+import { advanceHypotheses } from './advanceHypotheses';
+import { isOutlier, learnJitterVariance, MIN_JITTER_VARIANCE, modelGpsNoise } from './gpsNoise';
+import { estimateProgress } from './hypothesis';
+import type { Hypothesis, RouteEstimate } from './hypothesis';
+import { getSpeedMps, INITIAL_PACE, listSteps, updatePace } from './pace';
+import type { Pace } from './pace';
 import { relocate } from './relocate';
-import { branchHypothesis } from './transitions';
-import type { Surroundings } from './transitions';
+import type { Surroundings } from './surroundings';
+import { turnRound } from './turningRound';
 
-/** After a longer gap the family may have halted or turned, so they are located afresh. */
-const MAX_PREDICTION_S = 12;
 /** Progress is saved at least this often, so a restored walk is at most this far ahead of it. */
 export const PROGRESS_SAVE_INTERVAL_M = 30;
-const MIN_JITTER_VARIANCE = 0.15;
-const JITTER_LEARNING_RATE = 0.02;
-const OUTLIER_ERROR_RATIO = 10;
-/** A larger jump is believed at once. */
+/** Over a shorter time a step is too small for the grid. */
+const MIN_PREDICTION_S = 0.6;
+/** After a longer gap the family may have halted or turned, so they are located afresh. */
+const MAX_PREDICTION_S = 9;
+/** A longer jump is believed at once. */
 const MAX_OUTLIER_M = 35;
 /** The track is lost when another part of the route is nearer to the fix by this many sigmas. */
-const LOST_TRACK_SIGMAS = 4;
-const CLUSTER_RADIUS_M = 20;
+const LOST_TRACK_SIGMAS = 3.5;
+/** A larger change in the estimate is a change of mind, and says nothing about pace. */
+const MAX_PACE_SAMPLE_M = 20;
 
-/** A summary of the hypotheses around the most probable one. */
-export interface RouteEstimate {
-  progressM: number;
-  /** The probability that the family is there and facing along the route, and against it. */
-  forwardProbability: number;
-  backwardProbability: number;
-  walkingProbability: number;
-}
-
-/** A multiple-hypothesis Kalman filter for the family's distance along the route. */
+/** A hidden Markov model of the family's distance along the route. See docs/guidance.md. */
 export interface Tracker {
   /** Heaviest first; never empty. */
   hypotheses: Hypothesis[];
   estimate: RouteEstimate;
   /** The last fix that updated the hypotheses. */
   fix: Fix;
-  /** GPS error that is independent from fix to fix. It differs by phone, so it is learnt. */
+  pace: Pace;
   jitterVariance: number;
-  hasSkippedOutlier: boolean;
-}
-
-function estimateProgress(hypotheses: Hypothesis[]): RouteEstimate {
-  const centreM = getProgressM(hypotheses[0]);
-  const cluster = hypotheses.filter(
-    hypothesis => Math.abs(getProgressM(hypothesis) - centreM) < CLUSTER_RADIUS_M,
-  );
-  const clusterWeight = sumWeights(cluster);
-  const forwardProbability = sumWeights(cluster.filter(({ direction }) => direction === 1));
-  return {
-    progressM:
-      cluster.reduce((sum, hypothesis) => sum + hypothesis.weight * getProgressM(hypothesis), 0) /
-      clusterWeight,
-    forwardProbability,
-    backwardProbability: clusterWeight - forwardProbability,
-    walkingProbability: sumWeights(hypotheses.filter(({ motion }) => motion === 'walking')),
-  };
-}
-
-function createTracker(hypotheses: Hypothesis[], fix: Fix, jitterVariance: number): Tracker {
-  const estimate = estimateProgress(hypotheses);
-  return { hypotheses, estimate, fix, jitterVariance, hasSkippedOutlier: false };
+  wasLastFixOutlier: boolean;
 }
 
 /** Locates the family, probably at or just after `expectedProgressM`. */
 export function startTracker(
-  { route, passes }: Surroundings,
+  surroundings: Surroundings,
   fix: Fix,
   expectedProgressM: number,
 ): Tracker {
-  const hypotheses = relocate(route, passes, fix, {
+  const hypotheses = relocate(surroundings, fix, {
     lastProgressM: expectedProgressM,
     direction: 1,
-    paceMps: TYPICAL_PACE_MPS,
     minTravelM: 0,
     maxTravelM: PROGRESS_SAVE_INTERVAL_M,
   });
-  return createTracker(hypotheses, fix, MIN_JITTER_VARIANCE);
+  return {
+    hypotheses,
+    estimate: estimateProgress(hypotheses),
+    fix,
+    pace: INITIAL_PACE,
+    jitterVariance: MIN_JITTER_VARIANCE,
+    wasLastFixOutlier: false,
+  };
 }
 
-function relocateTracker({ route, passes }: Surroundings, tracker: Tracker, fix: Fix): Tracker {
-  const [likeliest] = tracker.hypotheses;
-  const paceMps = getPaceMps(likeliest);
+function getElapsedS(tracker: Tracker, fix: Fix): number {
+  return (fix.timeMs - tracker.fix.timeMs) / 1000;
+}
+
+function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix): Tracker {
   const displacementM = measurePointDistance(tracker.fix.point, fix.point);
-  const hypotheses = relocate(route, passes, fix, {
+  const hypotheses = relocate(surroundings, fix, {
     lastProgressM: tracker.estimate.progressM,
-    direction: likeliest.direction,
-    paceMps,
+    direction: tracker.hypotheses[0].direction,
     minTravelM: displacementM,
-    maxTravelM: Math.max(displacementM, (paceMps * (fix.timeMs - tracker.fix.timeMs)) / 1000),
+    maxTravelM: Math.max(displacementM, getSpeedMps(tracker.pace) * getElapsedS(tracker, fix)),
   });
-  return createTracker(hypotheses, fix, tracker.jitterVariance);
+  return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix };
 }
 
-function learnJitterVariance(tracker: Tracker, correction: Correction): number {
-  const { squaredError, expectedSquaredError } = correction;
-  const excess =
-    Math.min(squaredError, OUTLIER_ERROR_RATIO * expectedSquaredError) - expectedSquaredError;
-  return clamp(
-    tracker.jitterVariance + JITTER_LEARNING_RATE * excess,
-    MIN_JITTER_VARIANCE,
-    tracker.fix.driftSigmaM ** 2,
-  );
-}
-
-function hasLostTrack({ route, passes }: Surroundings, { estimate, fix }: Tracker): boolean {
+function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, fix: Fix): boolean {
   const errorM = measurePointDistance(fix.point, getPointAt(route, estimate.progressM));
   return errorM - passes[0].offsetM > LOST_TRACK_SIGMAS * fix.driftSigmaM;
 }
 
-/** `surroundings.passes` must not be empty. */
-export function updateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix): Tracker {
-  const { route } = surroundings;
-  const elapsedS = (fix.timeMs - tracker.fix.timeMs) / 1000;
-  if (elapsedS <= 0 || elapsedS > MAX_PREDICTION_S) {
-    return relocateTracker(surroundings, tracker, fix);
-  }
+function learnPace(tracker: Tracker, estimate: RouteEstimate, elapsedS: number): Pace {
+  const advanceM =
+    tracker.hypotheses[0].direction * (estimate.progressM - tracker.estimate.progressM);
+  if (Math.abs(advanceM) > MAX_PACE_SAMPLE_M) return tracker.pace;
+  return updatePace(tracker.pace, advanceM, estimate.walkingProbability * elapsedS);
+}
 
-  const branches = tracker.hypotheses.flatMap(hypothesis =>
-    branchHypothesis(surroundings, hypothesis, elapsedS),
+export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
+  const elapsedS = getElapsedS(previous, fix);
+  if (elapsedS < 0 || elapsedS > MAX_PREDICTION_S)
+    return relocateTracker(surroundings, previous, fix);
+  if (elapsedS < MIN_PREDICTION_S) return previous;
+
+  const noise = modelGpsNoise(fix, elapsedS, previous.jitterVariance);
+  const { hypotheses, squaredError } = advanceHypotheses(
+    surroundings.grid,
+    [...previous.hypotheses, turnRound(surroundings, previous.hypotheses[0], elapsedS)],
+    { point: fix.point, elapsedS, noise, steps: listSteps(previous.pace, elapsedS) },
   );
-  const corrections = reduceMixture(branches)
-    .map(hypothesis => predictHypothesis(route, hypothesis, elapsedS, fix.driftSigmaM))
-    .map(hypothesis => correctHypothesis(route, hypothesis, fix.point, tracker.jitterVariance))
-    .sort((first, second) => second.hypothesis.weight - first.hypothesis.weight);
+  const tracker = {
+    ...previous,
+    jitterVariance: learnJitterVariance(previous.jitterVariance, noise, squaredError, fix),
+    wasLastFixOutlier: isOutlier(noise, squaredError),
+  };
 
-  const { squaredError, expectedSquaredError } = corrections[0];
-  const jitterVariance = learnJitterVariance(tracker, corrections[0]);
-  if (squaredError > OUTLIER_ERROR_RATIO * expectedSquaredError) {
-    const isJump = tracker.hasSkippedOutlier || squaredError > MAX_OUTLIER_M ** 2;
-    const kept = isJump ? relocateTracker(surroundings, tracker, fix) : tracker;
-    return { ...kept, jitterVariance, hasSkippedOutlier: true };
+  // One stray fix is ignored. A second in a row means that the family really has moved.
+  if (tracker.wasLastFixOutlier) {
+    const isJump = previous.wasLastFixOutlier || squaredError > MAX_OUTLIER_M ** 2;
+    return isJump ? relocateTracker(surroundings, tracker, fix) : tracker;
   }
-
-  const hypotheses = normaliseMixture(corrections.map(({ hypothesis }) => hypothesis));
-  const updated = createTracker(hypotheses, fix, jitterVariance);
-  return hasLostTrack(surroundings, updated)
-    ? relocateTracker(surroundings, updated, fix)
-    : updated;
+  const estimate = estimateProgress(hypotheses);
+  if (hasLostTrack(surroundings, estimate, fix)) return relocateTracker(surroundings, tracker, fix);
+  return { ...tracker, hypotheses, estimate, fix, pace: learnPace(previous, estimate, elapsedS) };
 }

@@ -1,0 +1,53 @@
+import { clamp } from '../../geo/plane';
+
+const MIN_PACE_MPS = 0.4;
+const MAX_PACE_MPS = 3;
+const PACE_MEMORY_S = 300;
+/** The variance of the distance covered in a second: always, and extra until the pace is known. */
+const STEP_VARIANCE = 0.25;
+const UNKNOWN_PACE_VARIANCE = 1;
+const STEP_SIGMA_COUNT = 3;
+
+/** The family's recent walking, with older seconds counting for less. */
+export interface Pace {
+  distanceM: number;
+  durationS: number;
+}
+
+/** An assumed spell of walking at a family's usual pace, which real walking soon outweighs. */
+export const INITIAL_PACE: Pace = { distanceM: 16, durationS: 15 };
+
+/** A distance that a walking family may cover between two fixes. */
+export interface Step {
+  lengthM: number;
+  probability: number;
+}
+
+export function getSpeedMps({ distanceM, durationS }: Pace): number {
+  return clamp(distanceM / durationS, MIN_PACE_MPS, MAX_PACE_MPS);
+}
+
+export function updatePace(pace: Pace, distanceM: number, durationS: number): Pace {
+  const decay = Math.exp(-durationS / PACE_MEMORY_S);
+  return {
+    distanceM: pace.distanceM * decay + distanceM,
+    durationS: pace.durationS * decay + durationS,
+  };
+}
+
+/** A normal distribution around the family's pace, in whole metres. */
+export function listSteps(pace: Pace, elapsedS: number): Step[] {
+  const meanM = getSpeedMps(pace) * elapsedS;
+  const paceVariance = (UNKNOWN_PACE_VARIANCE * INITIAL_PACE.durationS) / pace.durationS;
+  const sigmaM = Math.sqrt((STEP_VARIANCE + paceVariance) * elapsedS);
+  const minM = Math.max(0, Math.round(meanM - STEP_SIGMA_COUNT * sigmaM));
+  const maxM = Math.round(meanM + STEP_SIGMA_COUNT * sigmaM);
+  const densities = Array.from({ length: maxM - minM + 1 }, (_, index) =>
+    Math.exp(-(((minM + index - meanM) / sigmaM) ** 2) / 2),
+  );
+  const totalDensity = densities.reduce((sum, density) => sum + density, 0);
+  return densities.map((density, index) => ({
+    lengthM: minM + index,
+    probability: density / totalDensity,
+  }));
+}

@@ -1,0 +1,14 @@
+import type { MeasuredLine } from '../../geo/measuredLine';
+import type { RouteItem } from '../routeOrder';
+import type { RouteCell } from './routeGrid';
+import type { RoutePass } from './routeIndex';
+
+/** What the tracker knows of the trail around one fix. */
+export interface Surroundings {
+  route: MeasuredLine;
+  grid: RouteCell[];
+  /** In route order. */
+  unvisitedStops: RouteItem[];
+  /** Where the route passes the fix, nearest first. Never empty. */
+  passes: RoutePass[];
+}
