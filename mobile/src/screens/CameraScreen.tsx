@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../components/kit/Dialog';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../components/kit/Banner';
 import { EmptyState } from '../components/kit/EmptyState';
 import { LoadingState } from '../components/kit/LoadingState';
 import { Screen } from '../components/kit/Screen';
@@ -10,11 +11,12 @@ import { useCameraPermission } from '../components/photo/camera/useCameraPermiss
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useServices } from '../state/hooks';
 import { saveCapture } from '../state/photos/saveCapture';
+import { spacing } from '../theme/theme';
 
 export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { imageProcessor, lifecycle } = useServices().device;
+  const { lifecycle } = useServices().device;
   const permission = useCameraPermission();
   const [unsavedUri, setUnsavedUri] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -26,11 +28,6 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     setUnsavedUri(photoId === null ? uri : null);
     // Returns to the editor after a retake, and otherwise replaces this screen with it.
     if (photoId !== null && navigation.isFocused()) navigation.popTo('PhotoEditor', { photoId });
-  }
-
-  function discardPhoto(uri: string): void {
-    setUnsavedUri(null);
-    void imageProcessor.removeTemporaryImage(uri);
   }
 
   if (permission === 'denied') {
@@ -50,16 +47,22 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     <Screen isScrollable={false}>
       {permission === 'granted' ? <PhotoCamera onCapture={savePhoto} /> : <LoadingState />}
       {unsavedUri !== null && (
-        <Dialog
-          title={t('photo.camera.saveFailedTitle')}
-          message={t('photo.camera.saveFailedMessage')}
-          actions={[
-            { label: t('common.retry'), isLoading: isSaving, onPress: () => savePhoto(unsavedUri) },
-          ]}
-          dismissLabel={t('photo.camera.discard')}
-          onDismiss={() => discardPhoto(unsavedUri)}
-        />
+        <View style={styles.failure}>
+          <Banner
+            tone="error"
+            message={t('photo.camera.saveFailed')}
+            action={{
+              label: t('photo.camera.retrySave'),
+              isLoading: isSaving,
+              onPress: () => savePhoto(unsavedUri),
+            }}
+          />
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { padding: spacing.md },
+});

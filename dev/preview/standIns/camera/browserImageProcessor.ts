@@ -8,6 +8,14 @@ import { drawToCanvas, encodeJpeg, fetchBlob } from './canvas';
 // A capture is drawn as a self-contained SVG image, which cannot use the page's fonts.
 const FONT_CSS = `@font-face { font-family: "${fonts.display}"; src: url(${displayFontDataUrl}); }`;
 
+// Copying every computed property of every SVG element takes seconds with 40 stickers.
+const COMPOSITION_STYLE_PROPERTIES = [
+  ...['display', 'flex-direction', 'flex-shrink', 'align-items', 'justify-content'],
+  ...['position', 'top', 'left', 'width', 'height', 'overflow-x', 'overflow-y', 'z-index'],
+  ...['background-color', 'background-image', 'background-position', 'background-size'],
+  ...['opacity', 'transform', 'transform-origin'],
+];
+
 export const browserImageProcessor: ImageProcessor = {
   async resizeImage(uri, longEdgePx, quality) {
     const bitmap = await createImageBitmap(await fetchBlob(uri));
@@ -21,6 +29,7 @@ export const browserImageProcessor: ImageProcessor = {
     // react-native-web's views are DOM elements.
     const canvas = await domToCanvas(view as unknown as HTMLElement, {
       scale: devicePixelRatio,
+      includeStyleProperties: COMPOSITION_STYLE_PROPERTIES,
       font: { cssText: FONT_CSS },
     });
     return URL.createObjectURL(await encodeJpeg(canvas, 1));

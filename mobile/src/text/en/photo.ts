@@ -1,5 +1,6 @@
 export const photo = {
   takePhoto: 'Take a family photo',
+  save: 'Save',
   saveToPhone: 'Save to phone',
   showMore: 'Show more photos',
   shareFailed: 'We could not save that photo. Please try again.',
@@ -20,9 +21,8 @@ export const photo = {
     unavailableTitle: 'The camera will not start',
     unavailableMessage: 'Close any other app that is using it, or try the other camera.',
     captureFailed: 'That photo did not take. Please try again.',
-    saveFailedTitle: 'Your photo is not saved yet',
-    saveFailedMessage: 'Your phone may be full. Free some space, then come back and retry.',
-    discard: 'Discard photo',
+    saveFailed: 'Your photo is not saved yet. Your phone may be full, so free some space.',
+    retrySave: 'Save it again',
   },
   editor: {
     title: 'Decorate',
@@ -36,6 +36,8 @@ export const photo = {
     placedSticker:
       '{{name}} sticker, {{x}}% across, {{y}}% down, size {{size}}%, turned {{rotation}} degrees',
     stickerLimit: 'A photo can have at most {{count}} stickers.',
+    refused: 'This photo could not be sent. {{reason}}',
+    exporting: 'Finishing your photo',
     exportFailed: 'We could not finish your photo. Your phone may be full.',
     actions: {
       moveLeft: 'Move left',

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../../theme/theme';
+import { colors, radii, spacing } from '../../../theme/theme';
 import { AppText } from '../../kit/AppText';
 import { layout } from '../../kit/layout';
 
@@ -9,14 +9,14 @@ interface CountdownOverlayProps {
   remainingSeconds: number;
 }
 
-/** Large enough to read from where the family stands. */
+/** Large enough to read from where the family stands, and above their faces. */
 export function CountdownOverlay({ remainingSeconds }: CountdownOverlayProps): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
   }, [remainingSeconds]);
 
   return (
-    <View style={[layout.inertOverlay, layout.centered]}>
+    <View style={[layout.inertOverlay, styles.overlay]}>
       <View role="timer" style={[layout.centered, styles.disc]}>
         <AppText variant="title" color="gold" allowFontScaling={false} style={styles.number}>
           {remainingSeconds}
@@ -27,6 +27,7 @@ export function CountdownOverlay({ remainingSeconds }: CountdownOverlayProps): R
 }
 
 const styles = StyleSheet.create({
-  disc: { width: 168, height: 168, backgroundColor: colors.scrim, borderRadius: radii.pill },
-  number: { fontSize: 104, lineHeight: 130 },
+  overlay: { alignItems: 'center', paddingTop: spacing.xl },
+  disc: { width: 136, height: 136, backgroundColor: colors.scrim, borderRadius: radii.pill },
+  number: { fontSize: 88, lineHeight: 110 },
 });

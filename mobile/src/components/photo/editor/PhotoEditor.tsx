@@ -6,11 +6,14 @@ import { useStackNavigation } from '../../../navigation/stack';
 import { useAppDispatch } from '../../../state/hooks';
 import type { LocalPhoto } from '../../../state/photos/ownPhoto';
 import { submitPhoto } from '../../../state/photos/submitPhoto';
+import { spacing } from '../../../theme/theme';
+import { Banner } from '../../kit/Banner';
 import { Button } from '../../kit/Button';
 import { IconButton } from '../../kit/IconButton';
 import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { Screen } from '../../kit/Screen';
+import { StatusPill } from '../../kit/StatusPill';
 import { MeasuredArea } from '../composition/MeasuredArea';
 import { usePhotoExport } from '../composition/usePhotoExport';
 import { EditorStage } from './EditorStage';
@@ -39,24 +42,25 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
   }
 
   const footer = (
-    <Row gap="sm">
-      <IconButton
-        icon="camera-retake-outline"
-        accessibilityLabel={t('photo.editor.retake')}
+    <Row gap="sm" isWrapping>
+      <Button
+        variant="secondary"
+        label={t('photo.editor.retake')}
         isDisabled={isExporting}
         onPress={retakePhoto}
       />
-      <IconButton
-        icon="tray-arrow-down"
+      <Button
+        variant="secondary"
+        label={t('photo.save')}
         accessibilityLabel={t('photo.saveToPhone')}
         isDisabled={isExporting}
         onPress={() => saveToPhone(photo)}
       />
       <Button
         label={t('photo.editor.submit')}
-        isLoading={isExporting}
+        isDisabled={isExporting}
         onPress={async () => setPathToConfirm(await exportPhoto(photo))}
-        style={layout.fill}
+        style={styles.submit}
       />
     </Row>
   );
@@ -71,11 +75,21 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
         footer={footer}
         isScrollable={false}
       >
+        {photo.reason !== null && (
+          <View style={styles.refusal}>
+            <Banner tone="error" message={t('photo.editor.refused', { reason: photo.reason })} />
+          </View>
+        )}
         <MeasuredArea>
           {stage => <EditorStage photo={photo} editor={editor} stage={stage} />}
         </MeasuredArea>
         <EditorTray photo={photo} editor={editor} />
       </Screen>
+      {isExporting && (
+        <View style={[layout.inertOverlay, layout.centered]}>
+          <StatusPill icon="creation" label={t('photo.editor.exporting')} />
+        </View>
+      )}
       {pathToConfirm !== null && (
         <SubmitDialog
           renderedPath={pathToConfirm}
@@ -88,5 +102,7 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  submit: { flexGrow: 1 },
+  refusal: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   inert: { pointerEvents: 'none' },
 });

@@ -14,10 +14,14 @@ interface PhotoStatusProps {
   photo: OwnPhoto;
 }
 
-function selectStatusDetail(state: RootState, { status, reason }: OwnPhoto): string | null {
+function selectStatusDetail(
+  state: RootState,
+  { status, reason, ownerId }: OwnPhoto,
+): string | null {
   switch (status) {
     case 'queued':
-      if (selectUserId(state) === null) return t('photo.status.waitingForSignIn');
+      if (ownerId === null || selectUserId(state) === null)
+        return t('photo.status.waitingForSignIn');
       return selectIsOnline(state) && !state.photos.isUploadFailing
         ? t('photo.status.sending')
         : t('photo.status.waitingForSignal');

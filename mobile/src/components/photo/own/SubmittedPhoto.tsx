@@ -8,7 +8,6 @@ import type { OwnPhoto } from '../../../state/photos/ownPhoto';
 import { selectUserId } from '../../../state/session/sessionSlice';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
-import { IconButton } from '../../kit/IconButton';
 import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { Screen } from '../../kit/Screen';
@@ -33,16 +32,16 @@ export function SubmittedPhoto({ photo }: SubmittedPhotoProps): ReactElement {
   useOwnPhotoRefresh();
 
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping>
       {photo.origin === 'local' && (
-        <IconButton
-          icon="tray-arrow-down"
-          accessibilityLabel={t('photo.saveToPhone')}
-          isDisabled={exporter !== null}
+        <Button
+          variant="secondary"
+          label={t('photo.saveToPhone')}
+          isLoading={exporter !== null}
           onPress={() => saveToPhone(photo)}
         />
       )}
-      <Button label={t('common.done')} onPress={navigation.goBack} style={layout.fill} />
+      <Button label={t('common.done')} onPress={navigation.goBack} style={styles.done} />
     </Row>
   );
 
@@ -88,5 +87,6 @@ export function SubmittedPhoto({ photo }: SubmittedPhotoProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  done: { flexGrow: 1 },
   picture: { flex: 1, minHeight: 200 },
 });
