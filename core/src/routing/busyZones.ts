@@ -5,6 +5,7 @@ import { clamp } from '../geo/plane';
 import type { Polygon } from '../model/geometry';
 import type { BusyZone } from '../model/route';
 import { findBusyRanges } from './roadside';
+import { getNodeAt } from './segmentGeometry';
 import type { StreetGraph } from './streetGraph';
 import { roundPosition } from './tracePath';
 import type { MeasuredStep, TracedPath } from './tracePath';
@@ -40,10 +41,8 @@ function findRoadsideStretches(
 
 /** The width of the main road, if the step starts at a node on one. Bridges share no node. */
 function findJunctionStretches({ step, startM }: MeasuredStep, lengthM: number): BusyStretch[] {
-  const { segment, startFraction } = step;
-  if (startFraction !== 0 && startFraction !== 1) return [];
-  const node = startFraction === 0 ? segment.start : segment.end;
-  if (node.mainRoadCount === 0) return [];
+  const node = getNodeAt(step.segment, step.startFraction);
+  if (node === null || node.mainRoadCount === 0) return [];
   return [
     {
       startM: Math.max(0, startM - HALF_CARRIAGEWAY_WIDTH_M),

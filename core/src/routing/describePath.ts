@@ -1,6 +1,7 @@
-import { interpolatePoint, measureBearing } from '../geo/plane';
+import { measureBearing } from '../geo/plane';
 import type { PathJunction, PathSection, StreetPath, WayDescription } from './plannedRoute';
 import { findAdjacentStreetName } from './roadside';
+import { followWay, getSegmentPoint } from './segmentGeometry';
 import { getOtherNode } from './streetGraph';
 import type { StreetGraph, StreetNode, StreetSegment } from './streetGraph';
 import type { MeasuredStep, TracedPath } from './tracePath';
@@ -38,19 +39,9 @@ function listSections(graph: StreetGraph, steps: MeasuredStep[]): PathSection[] 
   return sections;
 }
 
-/** Follows the branch past bends, as far as its next junction at most. */
-function measureBranchBearing(junction: StreetNode, firstSegment: StreetSegment): number {
-  let node = junction;
-  let segment = firstSegment;
-  let remainingM = BRANCH_BEARING_DISTANCE_M;
-  while (segment.lengthM < remainingM && getOtherNode(segment, node).segments.length === 2) {
-    remainingM -= segment.lengthM;
-    node = getOtherNode(segment, node);
-    segment = node.segments[0] === segment ? node.segments[1] : node.segments[0];
-  }
-  const fraction = Math.min(1, remainingM / segment.lengthM);
-  const point = interpolatePoint(node.point, getOtherNode(segment, node).point, fraction);
-  return measureBearing(junction.point, point);
+function measureBranchBearing(junction: StreetNode, branch: StreetSegment): number {
+  const { segment, fraction } = followWay(junction, branch, BRANCH_BEARING_DISTANCE_M);
+  return measureBearing(junction.point, getSegmentPoint(segment, fraction));
 }
 
 function listJunctions(graph: StreetGraph, steps: MeasuredStep[]): PathJunction[] {

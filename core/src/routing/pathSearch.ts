@@ -23,6 +23,11 @@ export interface PathStep extends StreetPosition {
   previous: PathStep | null;
 }
 
+export interface PathTarget extends StreetPosition {
+  /** Added to the cost of a path that ends here. */
+  extraCost?: number;
+}
+
 /** The start of a step, with the cost of the path up to there. */
 type SegmentEntry = Omit<PathStep, 'fraction' | 'isArrival'>;
 
@@ -55,13 +60,13 @@ function getSegmentCost(graph: StreetGraph, segment: StreetSegment): number {
 /** An A* search from the ends of `origins` towards `targets`. */
 export class PathSearch {
   private readonly graph: StreetGraph;
-  private readonly targets: StreetPosition[];
+  private readonly targets: PathTarget[];
   private readonly targetPoints: Point[];
   private readonly queue = new FlatQueue<PathStep>();
   /** For each node, one bit for each sector that has been expanded. */
   private readonly settledSectors: Uint16Array;
 
-  constructor(graph: StreetGraph, origins: PathStep[], targets: StreetPosition[]) {
+  constructor(graph: StreetGraph, origins: PathStep[], targets: PathTarget[]) {
     this.graph = graph;
     this.targets = targets;
     this.targetPoints = targets.map(target => getSegmentPoint(target.segment, target.fraction));
@@ -122,6 +127,7 @@ export class PathSearch {
     for (const target of this.targets) {
       if (target.segment !== entry.segment) continue;
       const step = this.createStep(entry, target.fraction, true);
+      step.cost += target.extraCost ?? 0;
       this.queue.push(step, step.cost);
     }
   }

@@ -1,29 +1,38 @@
 import type { RouteStatistics } from '../model/route';
 import { createBusyZones, findBusyStretches } from './busyZones';
 import type { BusyStretch } from './busyZones';
+import { findCornerViewpoints } from './cornerViewpoints';
 import { describePath } from './describePath';
 import type { PathSection, PlannedRoute } from './plannedRoute';
 import { listSides } from './roadSides';
 import { assertEnoughStops, assertWithinLengthLimit, NoRouteError } from './routeErrors';
 import { createInitialSteps, PathSearch } from './pathSearch';
-import type { PathStep } from './pathSearch';
-import type { StreetPosition } from './segmentGeometry';
+import type { PathStep, PathTarget } from './pathSearch';
 import { snapStops } from './snapStops';
 import type { StopPin } from './snapStops';
 import type { StreetGraph } from './streetGraph';
 import { tracePath } from './tracePath';
 
+function hasSameEnd(first: PathStep, second: PathStep): boolean {
+  return (
+    first.segment === second.segment &&
+    first.fraction === second.fraction &&
+    first.side === second.side
+  );
+}
+
 /**
- * The cheapest arrival on each side of the target's road, cheapest first. The next leg starts
- * from all of them, so a route never crosses a main road only to cross back.
+ * The cheapest arrival at each target and on each side of its road, cheapest first. The next leg
+ * starts from all of them, so a route never crosses a main road only to cross back.
  */
-function findArrivals(graph: StreetGraph, origins: PathStep[], target: StreetPosition): PathStep[] {
+function findArrivals(graph: StreetGraph, origins: PathStep[], targets: PathTarget[]): PathStep[] {
+  const arrivalCount = targets.flatMap(target => listSides(target.segment)).length;
   const arrivals: PathStep[] = [];
-  const search = new PathSearch(graph, origins, [target]);
-  while (arrivals.length < listSides(target.segment).length) {
+  const search = new PathSearch(graph, origins, targets);
+  while (arrivals.length < arrivalCount) {
     const step = search.findNextArrival();
     if (step === null) break;
-    if (!arrivals.some(arrival => arrival.side === step.side)) arrivals.push(step);
+    if (!arrivals.some(arrival => hasSameEnd(arrival, step))) arrivals.push(step);
   }
   return arrivals;
 }
@@ -39,10 +48,12 @@ function computeStatistics(sections: PathSection[], stretches: BusyStretch[]): R
 /** The quietest reasonable walk through `stops`, in order. Throws `NoRouteError`. */
 export function planRoute(graph: StreetGraph, stops: StopPin[]): PlannedRoute {
   assertEnoughStops(stops.length);
-  const positions = snapStops(graph, stops);
-  let arrivals = createInitialSteps(positions[0]);
+  const snaps = snapStops(graph, stops);
+  let arrivals = createInitialSteps(snaps[0]);
   for (let index = 1; index < stops.length; index++) {
-    arrivals = findArrivals(graph, arrivals, positions[index]);
+    const isLastStop = index === stops.length - 1;
+    const corners = isLastStop ? [] : findCornerViewpoints(snaps[index]);
+    arrivals = findArrivals(graph, arrivals, [snaps[index], ...corners]);
     if (arrivals.length === 0) throw new NoRouteError('disconnected', stops[index]);
   }
 

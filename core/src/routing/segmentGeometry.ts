@@ -20,6 +20,32 @@ export function getSegmentPoint({ start, end }: StreetSegment, fraction: number)
   return interpolatePoint(start.point, end.point, fraction);
 }
 
+export function getNodeAt({ start, end }: StreetSegment, fraction: number): StreetNode | null {
+  if (fraction === 0) return start;
+  return fraction === 1 ? end : null;
+}
+
+/** The position `distanceM` from `origin` along its segment and on, or the junction before that. */
+export function followWay(
+  origin: StreetNode,
+  firstSegment: StreetSegment,
+  distanceM: number,
+): StreetPosition {
+  let node = origin;
+  let segment = firstSegment;
+  let remainingM = distanceM;
+  for (;;) {
+    const nextNode = getOtherNode(segment, node);
+    if (segment.lengthM >= remainingM || nextNode.segments.length !== 2 || nextNode === origin)
+      break;
+    remainingM -= segment.lengthM;
+    node = nextNode;
+    segment = node.segments[0] === segment ? node.segments[1] : node.segments[0];
+  }
+  const share = Math.min(1, remainingM / segment.lengthM);
+  return { segment, fraction: segment.start === node ? share : 1 - share };
+}
+
 export function measureDistanceToSegment(point: Point, segment: StreetSegment): number {
   const fraction = findNearestFraction(point, segment.start.point, segment.end.point);
   return measurePointDistance(point, getSegmentPoint(segment, fraction));

@@ -11,7 +11,7 @@ export const MAX_SNAP_DISTANCE_M = 200;
 const SEARCH_RADII_M = [40, MAX_SNAP_DISTANCE_M];
 
 /** A pin this close to a way's centre line was placed on it. */
-const ON_ROAD_DISTANCE_M = 5;
+export const ON_ROAD_DISTANCE_M = 5;
 const ON_PATH_DISTANCE_M = 2;
 
 /** Added to a way's distance from the pin: a house faces a street, not the alley behind it. */
@@ -35,11 +35,12 @@ export interface Pin {
 }
 
 export interface Snap extends StreetPosition {
-  /** The distance from the pin plus penalties; lower is better. */
+  distanceM: number;
+  /** `distanceM` plus penalties; lower is better. */
   scoreM: number;
 }
 
-/** A blocked node has a component only when the other end of its segment does. */
+/** Null for a segment between two blocked nodes. */
 export function getComponent({ start }: StreetSegment): Component | null {
   return start.component;
 }
@@ -82,7 +83,7 @@ function findBestSnap(
       const scoreM = scoreSegment(segment, distanceM);
       if (scoreM >= (best?.scoreM ?? Infinity)) continue;
       const fraction = findNearestFraction(point, segment.start.point, segment.end.point);
-      best = { segment, fraction, scoreM };
+      best = { segment, fraction, distanceM, scoreM };
     }
     if (best !== null && best.scoreM <= radiusM) break;
   }

@@ -13,8 +13,9 @@ const KIND_FACTORS: Record<WayKind, number> = {
   footpath: 1.05,
   service: 1.2,
   mainRoad: 3,
-  driveway: 3,
-  steps: 4,
+  steps: 5,
+  // Most driveways are private but untagged. This keeps them dearer than any main road.
+  driveway: 60,
 };
 const BESIDE_MAIN_ROAD_PENALTY = 20;
 const SECONDARY_ROAD_PENALTY = 0.2;
@@ -26,8 +27,8 @@ const UNLIT_PENALTY = 0.7;
 const PROBABLY_UNLIT_PENALTY = 0.4;
 
 const STILE_COST = 100;
-const MARKED_CROSSING_COST = 150;
-const UNMARKED_CROSSING_COST = 500;
+const MARKED_CROSSING_COST = 200;
+const UNMARKED_CROSSING_COST = 600;
 
 function getTrafficPenalty(way: WayAttributes): number {
   if (way.kind === 'mainRoad') return way.isCarriagewayOnly ? NO_MAIN_ROAD_PAVEMENT_PENALTY : 0;
