@@ -6,7 +6,7 @@ import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
 import { findPasses } from './tracking/routeIndex';
 import { startTracker, updateTracker } from './tracking/tracker';
-import type { RouteEstimate } from './tracking/tracker';
+import type { RouteEstimate } from './tracking/hypothesis';
 
 /** Wide enough for the far pavement of a broad street. */
 const OFF_ROUTE: Tolerance = { baseM: 18, sigmaCount: 3 };

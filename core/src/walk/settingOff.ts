@@ -5,7 +5,7 @@ import type { Stand, Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
 import { findNearest, listBetween } from './routeOrder';
-import type { RouteEstimate } from './tracking/tracker';
+import type { RouteEstimate } from './tracking/hypothesis';
 import type { WalkTrail } from './walkTrail';
 
 const MAX_STANDING_PROBABILITY = 0.3;
