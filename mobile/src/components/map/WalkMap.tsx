@@ -77,17 +77,16 @@ export function WalkMap({
   const detourOverlay = useMemo(() => createDetourOverlay(detour), [detour]);
   const walkerOverlay = useMemo(() => createWalkerOverlay(position), [position]);
 
+  const trailTarget = useMemo(() => createTrailTarget(pack), [pack]);
   const target = useMemo(() => {
-    if (cameraMode === 'overview') return createTrailTarget(pack);
+    if (cameraMode === 'overview') return trailTarget;
     // Outside the pack's area there is no map to follow the walker on.
     if (position && isInsideBounds(toLngLat(position), pack.mapBounds)) {
       return createFollowTarget(route, progressM, position, detour);
     }
     const nextStop = pack.stops.find(stop => stop.id === nextStopId);
-    return nextStop
-      ? createLegTarget(route, progressM, legEndM, nextStop.location)
-      : createTrailTarget(pack);
-  }, [cameraMode, pack, route, position, detour, progressM, legEndM, nextStopId]);
+    return nextStop ? createLegTarget(route, progressM, legEndM, nextStop.location) : trailTarget;
+  }, [cameraMode, trailTarget, pack, route, position, detour, progressM, legEndM, nextStopId]);
 
   function handlePress(press: MapPress): void {
     const pressedStop = findPressedStop(press, pack.stops);

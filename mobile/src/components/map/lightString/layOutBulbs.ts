@@ -62,7 +62,7 @@ export function layOutBulbs(route: MeasuredLine, targetSpacingM: number): BulbLa
   return { bulbs, spacingM };
 }
 
-const WIRE_FRACTIONS = [0, 0.14, 0.32, 0.68, 0.86, 1];
+const WIRE_FRACTIONS = [0, 0.3, 0.7, 1];
 
 /** The wire from bulb `index - 1` to bulb `index`, as part of a Catmull-Rom spline. */
 export function traceWire(bulbs: Bulb[], index: number): Point[] {
