@@ -2,9 +2,13 @@
 <html lang="en-GB">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
     <title>Glimmerlane preview</title>
   </head>
   <body>
-    <iframe title="Phone" src="/phone.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

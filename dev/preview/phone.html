@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Stands in for the system's text size, which does not enlarge icons. */
+      .large-text [dir='auto']:not([style*='MaterialDesignIcons']) {
+        zoom: 1.35;
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ import { createRuntime } from '@glimmerlane/mobile/src/state/runtime';
 import type { Runtime } from '@glimmerlane/mobile/src/state/runtime';
 import { createRoot } from 'react-dom/client';
 import { API_PROXY_PATH } from '../simulator/airplaneCookie';
+import { PHONE_READY_MESSAGE } from '../simulator/phoneReadyMessage';
 import { simulator } from '../simulator/simulator';
 import type { Simulator } from '../simulator/simulator';
 import { registerFileWorker } from '../standIns/registerFileWorker';
@@ -25,6 +26,8 @@ window.runtime = createRuntime(standInDevice, {
   apiUrl: location.origin + API_PROXY_PATH,
   mapboxToken: import.meta.env.MAPBOX_TOKEN ?? null,
 });
+
+window.parent.postMessage(PHONE_READY_MESSAGE);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <SimulatedSafeArea>

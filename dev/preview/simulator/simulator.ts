@@ -14,6 +14,7 @@ export interface Conditions {
   isLocationAllowed: boolean;
   isCameraAllowed: boolean;
   isStorageFull: boolean;
+  isLargeText: boolean;
   playbackRate: number;
 }
 
@@ -41,6 +42,7 @@ const conditions = createStore<Conditions>()(
       isLocationAllowed: true,
       isCameraAllowed: true,
       isStorageFull: false,
+      isLargeText: false,
       playbackRate: 1,
     }),
     // An app always starts in the foreground.
@@ -56,12 +58,13 @@ const activity = createStore<Activity>(() => ({
   vibrations: [],
 }));
 
-function updateAirplaneCookie({ isAirplaneMode }: Conditions): void {
+function applyPageConditions({ isAirplaneMode, isLargeText }: Conditions): void {
+  document.body.classList.toggle('large-text', isLargeText);
   document.cookie = `${AIRPLANE_COOKIE}; path=/${isAirplaneMode ? '' : '; max-age=0'}`;
 }
 
-updateAirplaneCookie(conditions.getState());
-conditions.subscribe(updateAirplaneCookie);
+applyPageConditions(conditions.getState());
+conditions.subscribe(applyPageConditions);
 
 /** The controls of the simulated phone. The panel and the acceptance tests both drive it. */
 export const simulator = { conditions, activity, events: mitt<SimulatorEvents>() };

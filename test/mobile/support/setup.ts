@@ -1,8 +1,10 @@
 import '../../support/seedProperties';
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// The bottom sheet passes dependency arrays, which Reanimated warns about on every mount.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 15_000 });
 
 // A runtime lives as long as its process, so its retry and cache timers are cleared here.
