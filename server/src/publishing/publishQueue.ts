@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import PgBoss from 'pg-boss';
 import { describeError } from '../describeError';
 import { listUnleasedJobIds } from '../queries/publishJobs';
