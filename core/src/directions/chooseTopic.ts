@@ -12,7 +12,7 @@ function isNearTraffic(atRouteM: number, busyZones: BusyZone[]): boolean {
 
 /** Hazards come first, so that a crossing, steps or traffic never get a playful wording. */
 function chooseInstructionTopic({ steps }: InstructionCue, busyZones: BusyZone[]): Topic {
-  if (steps.some(step => step.kind === 'cross')) return 'cross';
+  if (steps.some(step => step.kind === 'cross' || step.way.kind === 'crossing')) return 'cross';
   if (steps.some(step => step.way.kind === 'steps')) return 'steps';
   if (steps.some(step => isNearTraffic(step.atRouteM, busyZones))) return 'nearTraffic';
   const [{ kind }] = steps;

@@ -1,7 +1,9 @@
+import { measureTurnAngle } from '../geo/plane';
 import type { PathJunction, WayDescription } from '../routing/plannedRoute';
 import { findReversals, getWayAfter, getWayBefore, measureBearingBetween } from './course';
 import type { Course } from './course';
 import { findDecisionNodes } from './findDecisionNodes';
+import { isRoad } from './ways';
 
 interface NodeCluster {
   startM: number;
@@ -18,15 +20,17 @@ export interface Intersection extends NodeCluster {
 }
 
 const BEARING_WINDOW_M = 15;
+const MIN_LINK_M = 1;
 const MAX_LINK_M = 6;
 const MAX_CLUSTER_M = 12;
 const MAX_PAVEMENT_LINK_M = 9;
 const MAX_ROADSIDE_CLUSTER_M = 45;
+const MIN_HAIRPIN_DEG = 145;
 
 function isPartOfCluster(course: Course, cluster: NodeCluster, atRouteM: number): boolean {
   const linkM = atRouteM - cluster.endM;
   const clusterM = atRouteM - cluster.startM;
-  if (linkM < 1) return true;
+  if (linkM < MIN_LINK_M) return true;
   switch (getWayAfter(course, cluster.endM).kind) {
     case 'crossing':
       return true;
@@ -81,4 +85,36 @@ export function findIntersections(course: Course): Intersection[] {
       exitBearing: measureBearingBetween(line, endM, exitEndM),
     };
   });
+}
+
+/**
+ * Splits an intersection into its entry and its exit where one net turn would mislead: a hairpin,
+ * whose side is ambiguous, or a crossing from one carriageway to another.
+ */
+export function splitDoubleTurn(course: Course, intersection: Intersection): Intersection[] {
+  const { startM, endM, nodes, approachWay, exitWay, approachBearing, exitBearing } = intersection;
+  const linkWay = getWayAfter(course, startM);
+  const isHairpin = Math.abs(measureTurnAngle(approachBearing, exitBearing)) >= MIN_HAIRPIN_DEG;
+  const changesCarriageway = linkWay.kind === 'crossing' && isRoad(approachWay) && isRoad(exitWay);
+  if (endM - startM < MIN_LINK_M || !(isHairpin || changesCarriageway)) return [intersection];
+
+  const linkBearing = measureBearingBetween(course.line, startM, endM);
+  const entryNodes = nodes.filter(node => node.atRouteM < (startM + endM) / 2);
+  const exitNodes = nodes.slice(entryNodes.length);
+  return [
+    {
+      ...intersection,
+      endM: startM,
+      nodes: entryNodes,
+      exitWay: linkWay,
+      exitBearing: linkBearing,
+    },
+    {
+      ...intersection,
+      startM: endM,
+      nodes: exitNodes,
+      approachWay: linkWay,
+      approachBearing: linkBearing,
+    },
+  ];
 }

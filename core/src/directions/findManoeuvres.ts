@@ -11,7 +11,7 @@ import type { Course } from './course';
 import { createCourse } from './createCourse';
 import { describeCrossings } from './describeCrossings';
 import { describeJunction } from './describeJunction';
-import { findIntersections } from './findIntersections';
+import { findIntersections, splitDoubleTurn } from './findIntersections';
 import { ANNOUNCEMENT_DISTANCE_M, classifyAngle, getSide } from './manoeuvre';
 import type { Manoeuvre } from './manoeuvre';
 import { isAlternativeTo, isRoadside } from './ways';
@@ -19,7 +19,8 @@ import { isAlternativeTo, isRoadside } from './ways';
 function describeIntersections(course: Course): Manoeuvre[] {
   return findIntersections(course).flatMap(intersection => {
     const crossings = describeCrossings(course, intersection);
-    return crossings.length > 0 ? crossings : (describeJunction(intersection) ?? []);
+    if (crossings.length > 0) return crossings;
+    return splitDoubleTurn(course, intersection).flatMap(part => describeJunction(part) ?? []);
   });
 }
 

@@ -97,6 +97,30 @@ describe('junctions', () => {
     );
   });
 
+  test('a hairpin of two turns 5 m apart is spoken as both', () => {
+    const ways = [
+      HOLLY_LANE,
+      createStreet('Ivy Street', [100, 0], [100, 5], [100, 100]),
+      createStreet('Fir Close', [100, 5], [50, 8], [50, 90]),
+    ];
+    expectPrefixes(
+      writeTurnTexts(ways, [20, -10], [45, 80]),
+      'Turn left into Ivy Street, then turn left into Fir Close',
+    );
+  });
+
+  test.each([
+    { house: [135, 90] as Point, expected: 'Bear left into Top Road' },
+    { house: [65, 90] as Point, expected: 'Turn sharp left into Back Lane' },
+  ])('of two turnings on the left, one is "$expected"', ({ house, expected }) => {
+    const ways = [
+      HOLLY_LANE,
+      createStreet('Top Road', [100, 0], [140, 100]),
+      createStreet('Back Lane', [100, 0], [60, 100]),
+    ];
+    expectPrefixes(writeTurnTexts(ways, START, house), expected);
+  });
+
   test('a roundabout is spoken at its entry and its exit only', () => {
     const ring: Point[] = [
       [100, 0],
@@ -173,6 +197,15 @@ describe('footways', () => {
       writeTurnTexts(ways, [5, 12], [195, -12]),
       'Turn right to cross Holly Lane, then turn left',
     );
+  });
+
+  test('a crossing between two carriageways is a turn onto it and a turn off it', () => {
+    const ways = [
+      HOLLY_LANE,
+      createWay(CROSSING, [100, 0], [100, -15]),
+      createStreet('Holly Lane', [0, -15], [100, -15], [200, -15]),
+    ];
+    expectPrefixes(writeTurnTexts(ways, START, [180, -25]), 'Turn right.*, then turn left');
   });
 
   test('a pavement that merges into its road is silent', () => {
