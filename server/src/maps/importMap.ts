@@ -36,7 +36,7 @@ async function stageFile(
     onProgress({ phase: 'reading', fraction });
   }
   await indexStagingTables(client);
-  if (isPbfFile(filePath) && !hasRelations) await assertNoMissingBlocks(client);
+  if (!hasRelations && (await isPbfFile(filePath))) await assertNoMissingBlocks(client);
   return declaredBounds;
 }
 

@@ -1,8 +1,8 @@
 import type pg from 'pg';
 import { MapFileError } from '../osm/MapFileError';
 
-/** OpenStreetMap holds a few stray elements that nothing refers to. */
-const MAX_ORPHAN_SHARE = 0.001;
+/** OpenStreetMap holds a few stray nodes that nothing refers to. */
+const MAX_ORPHAN_NODE_SHARE = 0.001;
 
 /**
  * PBF has no end marker, so a file cut between two blocks still parses. Its blocks hold nodes,
@@ -10,15 +10,15 @@ const MAX_ORPHAN_SHARE = 0.001;
  * this for a file without relations: its untagged ways and unused untagged nodes reveal the cut.
  */
 export async function assertNoMissingBlocks(client: pg.PoolClient): Promise<void> {
-  const { rows } = await client.query<{ orphanShare: number | null }>(`
-    SELECT greatest(
-      (SELECT avg((NOT has_tags)::int) FROM import_ways),
-      (SELECT avg((NOT has_tags AND used.id IS NULL)::int)
-       FROM import_nodes node
-       LEFT JOIN (SELECT DISTINCT unnest(node_ids) AS id FROM import_ways) used USING (id))
-    )::double precision AS "orphanShare"
-  `);
-  if ((rows[0].orphanShare ?? 0) > MAX_ORPHAN_SHARE) {
+  const { rows } = await client.query<{ hasOrphans: boolean | null }>(
+    `SELECT EXISTS (SELECT FROM import_ways WHERE NOT has_tags) OR $1 < (
+       SELECT avg((NOT has_tags AND used.id IS NULL)::int)
+       FROM import_nodes
+       LEFT JOIN (SELECT DISTINCT unnest(node_ids) AS id FROM import_ways) used USING (id)
+     ) AS "hasOrphans"`,
+    [MAX_ORPHAN_NODE_SHARE],
+  );
+  if (rows[0].hasOrphans) {
     throw new MapFileError(
       'the PBF data is truncated: its last ways or its relations are missing. Download it again.',
     );

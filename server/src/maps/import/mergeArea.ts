@@ -2,8 +2,8 @@ import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { SERVER_MAP } from '@glimmerlane/core/model/tiles';
 import type pg from 'pg';
 
-/** In Web Mercator metres: an area appears at the zoom where it is about this wide at zoom 0. */
-const MIN_AREA_WIDTH_AT_ZOOM_0 = 160_000;
+/** Five pixels at zoom 0, in Web Mercator metres. An area is drawn once it is that wide on screen. */
+const MIN_AREA_WIDTH_AT_ZOOM_0 = 400_000;
 
 const COVERAGE_CELL_SIZE = 3000;
 const UNCOVERED_CELL_MIN_ABSENT_COUNT = 20;

@@ -1,12 +1,17 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { MapFileError } from './MapFileError';
 import type { OsmBatch } from './osmElement';
 import { readPbf } from './readPbf';
 import { readXml } from './readXml';
 
-export function isPbfFile(filePath: string): boolean {
-  return filePath.toLowerCase().endsWith('.pbf');
+/** A PBF file names its first block within this many bytes. */
+const PBF_SIGNATURE_END = 32;
+
+export async function isPbfFile(filePath: string): Promise<boolean> {
+  const firstBytes = await buffer(createReadStream(filePath, { end: PBF_SIGNATURE_END }));
+  return firstBytes.includes('OSMHeader');
 }
 
 async function readFileSize(filePath: string): Promise<number> {
@@ -23,8 +28,9 @@ export async function* readOsmFile(
   filePath: string,
 ): AsyncGenerator<OsmBatch & { fraction: number }> {
   const sizeBytes = await readFileSize(filePath);
+  const readBatches = (await isPbfFile(filePath)) ? readPbf : readXml;
   const input = createReadStream(filePath);
-  for await (const batch of isPbfFile(filePath) ? readPbf(input) : readXml(input)) {
+  for await (const batch of readBatches(input)) {
     yield { ...batch, fraction: input.bytesRead / sizeBytes };
   }
 }
