@@ -14,9 +14,11 @@ import { Screen } from '../components/kit/Screen';
 import { TitledCard } from '../components/kit/TitledCard';
 import { TakePhotoButton } from '../components/photo/TakePhotoButton';
 import { ChapterPage } from '../components/story/ChapterPage';
+import { HoldHandsCard } from '../components/walk/HoldHandsCard';
 import { WordTiles } from '../components/word/WordTiles';
 import type { WalkScreenProps } from '../navigation/withWalk';
-import { useWalkController } from '../state/hooks';
+import { useAppSelector, useWalkController } from '../state/hooks';
+import { selectIsHoldHandsCardVisible } from '../state/walks/guidanceSlice';
 
 export function StopArrivedScreen({
   navigation,
@@ -27,6 +29,7 @@ export function StopArrivedScreen({
   const { walkId, stopId } = route.params;
   const { t } = useTranslation();
   const { acknowledgeArrival } = useWalkController();
+  const isHoldHandsCardVisible = useAppSelector(selectIsHoldHandsCardVisible);
   const [isNewArrival] = useState(walk.unseenStopIds.includes(stopId));
 
   // Continue and the system's Back both acknowledge the page; a killed app shows it again.
@@ -52,6 +55,7 @@ export function StopArrivedScreen({
 
   const footer = (
     <>
+      {isHoldHandsCardVisible && <HoldHandsCard />}
       {stop.isPhotoPoint && <TakePhotoButton walkId={walkId} {...stopReference} />}
       <Row gap="sm">
         <FavouriteButton stop={stopReference} size="large" />

@@ -29,6 +29,7 @@ export function WalkScreen({ navigation, walk, pack }: WalkScreenProps<'Walk'>):
   const isHoldHandsCardVisible = useAppSelector(selectIsHoldHandsCardVisible);
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState<number>(targetSizes.large);
   const [drawerHeight, setDrawerHeight] = useState(SHEET_HANDLE_HEIGHT + targetSizes.large);
   useWalkFlow(walk);
 
@@ -38,11 +39,9 @@ export function WalkScreen({ navigation, walk, pack }: WalkScreenProps<'Walk'>):
   const mapPadding = useMemo(
     () => ({
       top: headerHeight,
-      bottom: drawerHeight + targetSizes.large + spacing.sm,
-      left: 0,
-      right: 0,
+      bottom: drawerHeight + controlsHeight + spacing.sm,
     }),
-    [headerHeight, drawerHeight],
+    [headerHeight, controlsHeight, drawerHeight],
   );
 
   function handleStopPress(stopId: string): void {
@@ -74,7 +73,10 @@ export function WalkScreen({ navigation, walk, pack }: WalkScreenProps<'Walk'>):
           )}
           <WalkStatusPill walk={walk} />
         </View>
-        <View style={[styles.floatingArea, { bottom: drawerHeight + spacing.sm }]}>
+        <View
+          style={[styles.floatingArea, { bottom: drawerHeight + spacing.sm }]}
+          onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
+        >
           {isHoldHandsCardVisible ? (
             <HoldHandsCard />
           ) : (

@@ -75,7 +75,7 @@ export const StopRow = memo(function StopRow({
           />
         )}
         <IconButton
-          icon="check"
+          icon="checkbox-blank-circle-outline"
           size="large"
           accessibilityLabel={t('walk.tickStop', { name })}
           onPress={() => tickStop(walkId, stopId)}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { colors, floatingShadow, radii, spacing, targetSizes } from '../../theme/theme';
 import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
-import { layout } from '../kit/layout';
 import { Touchable } from '../kit/Touchable';
 import { formatFoundCount, formatLetters } from './letterText';
 import type { CollectedLetters } from './letterText';
@@ -27,7 +26,7 @@ export function LetterBadge({ letters, onPress }: LetterBadgeProps): ReactElemen
       style={styles.badge}
     >
       <Icon name="creation" size={20} color="gold" />
-      <AppText variant="label" color="gold" maxFontSizeMultiplier={1.3} style={layout.shrink}>
+      <AppText variant="label" color="gold" maxFontSizeMultiplier={1.3} style={styles.letters}>
         {text}
       </AppText>
     </Touchable>
@@ -48,4 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  letters: { flexShrink: 1, letterSpacing: 1 },
 });

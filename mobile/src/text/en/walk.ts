@@ -79,7 +79,7 @@ export const walk = {
   leadToStop: 'Take us to {{name}}',
   photoPoint: 'Photo point',
   pocketMode: 'Pocket mode',
-  pocketModeOn: 'Guiding and ticking carry on with the screen off.',
+  pocketModeOn: 'Keeps guiding with the screen off.',
   pocketModeOff: 'The walk pauses when you put the phone away.',
   useLocation: 'Use our location',
   settingsHint: 'Allow precise location there if the phone no longer asks.',
