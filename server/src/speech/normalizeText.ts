@@ -4,6 +4,8 @@ const SENTENCE_CHUNK_PATTERN = new RegExp(
   'g',
 );
 
+const PRICE_PATTERN = /([£$])(\d+(?:,\d{3})*)(?:\.(\d\d)\b)?/g;
+
 const ABBREVIATIONS: Record<string, string> = {
   Ave: 'Avenue',
   Blvd: 'Boulevard',
@@ -35,10 +37,14 @@ function normalizePunctuation(text: string): string {
     .replace(/\bho(?:[\s-]+ho\b)+/gi, match => match.split(/[\s-]+/).join(', '));
 }
 
+function wordPrice(symbol: string, units: string, hundredths = '00'): string {
+  const currency = symbol === '£' ? 'pound' : 'dollar';
+  return `${units} ${currency}${units === '1' ? '' : 's'} ${hundredths === '00' ? '' : hundredths}`;
+}
+
 function expandNumbers(text: string): string {
   return text
-    .replace(/£(\d+)\.(\d\d)\b/g, (_, pounds, pence) => `£${pounds} ${Number(pence) || ''}`)
-    .replace(/£(\d+(?:,\d{3})*)/g, (_, pounds) => (pounds === '1' ? '1 pound' : `${pounds} pounds`))
+    .replace(PRICE_PATTERN, (_, symbol, units, hundredths) => wordPrice(symbol, units, hundredths))
     .replace(/(?:\bNo\.?\s?|#)(?=\d)/g, 'number ')
     .replace(/(\d)\s?km\b/g, '$1 kilometers')
     .replace(/(\d)\s?m\b/g, '$1 meters')
@@ -61,7 +67,7 @@ function expandAbbreviations(text: string): string {
 /** Rewrites `text` as the words to say. Emoji and markup characters are dropped. */
 export function normalizeText(text: string): string {
   return expandAbbreviations(expandNumbers(normalizePunctuation(text)))
-    .replace(/[^\p{L}\p{Mn}\p{Mc}\p{N}.,!?;:'%$-]|\p{Variation_Selector}/gu, ' ')
+    .replace(/[^\p{L}\p{Mn}\p{Mc}\p{N}.,!?;:'%-]|\p{Variation_Selector}/gu, ' ')
     .replace(/ +/g, ' ')
     .replace(/ (?=[.,!?;:])/g, '')
     .trim();

@@ -65,10 +65,13 @@ describe('a clip', () => {
     expect((await analyzeMp3((await speech.synthesize(guide, LINE)).mp3)).peak).toBeLessThan(1);
   });
 
-  test.each(['Москва', '圣诞快乐', '-o --help'])('of "%s" is audible', async text => {
-    const audio = await analyzeMp3((await speech.synthesize('elf', text)).mp3);
-    expect(audio.loudnessDb).toBeGreaterThan(-22);
-  });
+  test.each(['Москва', '圣诞快乐', '-o --help', '$1,000,000 million'])(
+    'of "%s" is audible',
+    async text => {
+      const audio = await analyzeMp3((await speech.synthesize('elf', text)).mp3);
+      expect(audio.loudnessDb).toBeGreaterThan(-22);
+    },
+  );
 });
 
 test('a joined line with long names is over before the corner at 1.6 m/s', async () => {
