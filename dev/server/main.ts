@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { importMap } from '@glimmerlane/server/maps/importMap';
 import { startServer } from '@glimmerlane/server/startServer';
 import type { RunningServer } from '@glimmerlane/server/startServer';
+import { describeStartupFailure } from '@glimmerlane/server/startupAdvice';
 import { pino } from 'pino';
 import { servePreviewSource } from '../preview/host/previewHost';
 import { readDevSettings } from './devSettings';
@@ -11,7 +12,6 @@ import { createDatabaseIfMissing } from './localDatabase';
 import { createMailOutbox } from './mailOutbox';
 import { listMissingPacks, rebuildPacks } from './missingPacks';
 import { listUnseededTrails, seedVillage } from './seedVillage';
-import { describeStartupFailure } from './startupAdvice';
 
 const openServers: { close(): Promise<void> }[] = [];
 let isShuttingDown = false;

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { buildPreview } from '@glimmerlane/dev/preview/host/previewHost';
 import { createDatabaseIfMissing } from '@glimmerlane/dev/server/localDatabase';
 import { seedVillage } from '@glimmerlane/dev/server/seedVillage';
-import { describeStartupFailure } from '@glimmerlane/dev/server/startupAdvice';
+import { describeStartupFailure } from '@glimmerlane/server/startupAdvice';
 import type { DemoTrail } from '@glimmerlane/dev/village/trails/demoTrail';
 import { DEMO_TRAILS } from '@glimmerlane/dev/village/trails/demoTrails';
 import { startServer } from '@glimmerlane/server/startServer';

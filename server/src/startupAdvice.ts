@@ -1,4 +1,4 @@
-import { describeError } from '@glimmerlane/server/describeError';
+import { describeError } from './describeError';
 
 const URL_EXAMPLE = 'postgres://user:password@localhost/glimmerlane';
 
