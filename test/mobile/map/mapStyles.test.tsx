@@ -77,6 +77,10 @@ describe.each([
     expect(layers.flatMap(listUnsupportedFeatures)).toEqual([]);
   });
 
+  test('has no icon-padding, which the Android bridge cannot read as a number', async () => {
+    expect(JSON.stringify(await renderStyle(element, mapboxToken))).not.toContain('icon-padding');
+  });
+
   test('names the one shipped font on every text layer', async () => {
     const { layers } = await renderStyle(element, mapboxToken);
 

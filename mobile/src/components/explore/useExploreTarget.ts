@@ -21,7 +21,7 @@ interface ExploreTarget {
 const WORLD_BOUNDS: Bounds = [-130, -40, 130, 70];
 const MAX_OVERVIEW_ZOOM = 16;
 /** Trail bounds enclose only the pins, and a route spreads round its pin. */
-const ROUTE_MARGIN_M = 150;
+const ROUTE_MARGIN_M = 200;
 
 function computeTrailBounds(trails: TrailSummary[]): Bounds | null {
   const positions = trails.map(trail => toLngLat(trail.centre));

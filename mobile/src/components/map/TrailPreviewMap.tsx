@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBasemap } from './basemap/useBasemap';
 import { createTrailTarget } from './camera/walkTargets';
+import { COMPACT_BULB_SPACING_PX } from './lightString/buildLightString';
 import { useLightString } from './lightString/useLightString';
 import { MapCanvas } from './MapCanvas';
 import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
@@ -38,6 +39,7 @@ export function TrailPreviewMap({ trail, pack }: TrailPreviewMapProps): ReactEle
     activeStartM: 0,
     activeEndM: route.lengthM,
     isTwinkling: true,
+    spacingPx: COMPACT_BULB_SPACING_PX,
   });
 
   return (

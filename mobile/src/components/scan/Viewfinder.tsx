@@ -20,6 +20,10 @@ interface ViewfinderProps {
 const CORNERS_PATH =
   'M14 30V22Q14 14 22 14H30M70 14H78Q86 14 86 22V30M86 70V78Q86 86 78 86H70M30 86H22Q14 86 14 78V70';
 
+/** Reaches far past the view box, to fill a frame of any shape. */
+const SURROUND_PATH =
+  'M-900 -900H1000V1000H-900ZM14 22Q14 14 22 14H78Q86 14 86 22V78Q86 86 78 86H22Q14 86 14 78Z';
+
 export function Viewfinder({ onCode, onUnavailable }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const { CodeScanner } = useServices().device.camera;
@@ -39,6 +43,7 @@ export function Viewfinder({ onCode, onUnavailable }: ViewfinderProps): ReactEle
       </View>
       <View aria-hidden style={layout.fill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100" style={layout.inertOverlay}>
+          <Path d={SURROUND_PATH} fill={colors.night} fillOpacity={0.55} fillRule="evenodd" />
           <Path
             d={CORNERS_PATH}
             fill="none"

@@ -21,7 +21,7 @@ interface HeroScrollViewProps {
 export function HeroScrollView({ title, hero, children }: HeroScrollViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const heroHeight = clamp(Math.round(useWindowDimensions().height * 0.4), 220, 380);
+  const heroHeight = clamp(Math.round(useWindowDimensions().height * 0.36), 230, 380);
   const [isPastHero, setIsPastHero] = useState(false);
 
   return (

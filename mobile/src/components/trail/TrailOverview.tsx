@@ -6,6 +6,7 @@ import { VoteOutcome } from '../favourites/VoteOutcome';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
 import { Screen } from '../kit/Screen';
+import { Section } from '../kit/Section';
 import { TrailPreviewMap } from '../map/TrailPreviewMap';
 import { TrailGallery } from '../photo/TrailGallery';
 import { StartWalkActions } from '../walk/StartWalkActions';
@@ -52,9 +53,11 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
         </View>
         {isUnpublished && <Banner tone="warning" message={t('trail.unpublished')} />}
         <TrailStatistics trail={trail} />
-        {trail.description !== '' && <AppText>{trail.description}</AppText>}
-        <TrailTags trail={trail} />
         <GuidePicker choice={guideChoice} pack={pack} />
+        <Section title={t('trail.about')}>
+          {trail.description !== '' && <AppText>{trail.description}</AppText>}
+          <TrailTags trail={trail} />
+        </Section>
         {trail.treatText ? <TreatCard treatText={trail.treatText} /> : null}
         {publishedTrail && (
           <VoteOutcome trailId={trail.id} votingState={publishedTrail.votingState} />

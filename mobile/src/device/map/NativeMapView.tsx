@@ -19,10 +19,6 @@ const OverlaySource = memo(function OverlaySource({ id, data, layers }: MapOverl
   );
 });
 
-function toMapCamera({ center, zoom }: ViewState): MapCamera {
-  return { centre: center, zoom };
-}
-
 export function NativeMapView({
   mapStyle,
   overlays,
@@ -48,6 +44,11 @@ export function NativeMapView({
     else cameraRef.current?.easeTo({ center: centre, zoom, duration: durationMs, easing });
   }, [isStyleLoaded, cameraMove]);
 
+  // Early events describe the engine's default camera, or on Android no camera at all.
+  function reportCamera({ center, zoom }: ViewState, listener: (camera: MapCamera) => void): void {
+    if (isStyleLoaded && center) listener({ centre: center, zoom });
+  }
+
   return (
     <Map
       mapStyle={mapStyle}
@@ -68,11 +69,8 @@ export function NativeMapView({
         // Both platforms also set `userInteraction` for some animations that the app starts.
         if (nativeEvent.userInteraction && !nativeEvent.animated) onGestureStart();
       }}
-      onRegionIsChanging={({ nativeEvent }) => onCameraChange(toMapCamera(nativeEvent))}
-      onRegionDidChange={({ nativeEvent }) => {
-        // Earlier events describe the engine's default camera, not `initialCamera`.
-        if (isStyleLoaded) onCameraIdle(toMapCamera(nativeEvent));
-      }}
+      onRegionIsChanging={({ nativeEvent }) => reportCamera(nativeEvent, onCameraChange)}
+      onRegionDidChange={({ nativeEvent }) => reportCamera(nativeEvent, onCameraIdle)}
     >
       <Camera
         ref={cameraRef}

@@ -5,6 +5,7 @@ export const trail = {
     household: 'Household trail',
     business: 'Local business trail',
   },
+  about: 'About this trail',
   story: 'Story',
   word: 'Magic word',
   wordLength: '{{count}}-letter magic word',

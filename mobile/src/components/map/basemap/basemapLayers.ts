@@ -129,14 +129,14 @@ const LABEL_LAYERS: TileLayer[] = [
     id: 'street-names',
     type: 'symbol',
     'source-layer': TILE_LAYERS.roads,
-    minzoom: 14,
+    minzoom: 15,
     filter: ['has', 'name'],
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 280,
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONT_STACK],
-      'text-size': interpolateByZoom(14, 10, 17, 13),
+      'text-size': interpolateByZoom(15, 11, 17, 13),
       'text-letter-spacing': 0.04,
       'text-max-angle': 22,
       // Beside the street, because the light string runs along its middle.

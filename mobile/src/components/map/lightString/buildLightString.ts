@@ -16,6 +16,8 @@ export interface LightString {
 }
 
 export const BULB_SPACING_PX = 18;
+/** For a small picture of a whole trail, where the string must turn tighter corners. */
+export const COMPACT_BULB_SPACING_PX = 12;
 export const TWINKLE_PHASE_COUNT = 4;
 
 /** Seven decimals are about a centimetre, and halve the JSON that crosses to the native map. */
@@ -24,14 +26,18 @@ function roundDegrees(degrees: number): number {
 }
 
 /** One point for each bulb, and one line for the wire that leads to it. */
-export function buildLightString(route: MeasuredLine, level: DetailLevel): LightString {
+export function buildLightString(
+  route: MeasuredLine,
+  level: DetailLevel,
+  spacingPx = BULB_SPACING_PX,
+): LightString {
   function toPosition(point: Point): LngLat {
     const [lng, lat] = route.projection.unproject(point);
     return [roundDegrees(lng), roundDegrees(lat)];
   }
 
   const [, latitude] = toPosition(route.points[0]);
-  const targetSpacingM = BULB_SPACING_PX * getMetresPerPixel(latitude, level.zoom);
+  const targetSpacingM = spacingPx * getMetresPerPixel(latitude, level.zoom);
   const { bulbs, spacingM } = layOutBulbs(route, targetSpacingM);
 
   const features = bulbs.flatMap(({ point, bearing }, index): Feature[] => {

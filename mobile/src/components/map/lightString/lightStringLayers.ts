@@ -48,7 +48,7 @@ function filterSection(
 
 /** Lights shrink a little in an overview, where streets are close together. */
 function scaleByZoom(size: number): ExpressionSpecification {
-  return interpolateByZoom(14, size * 0.7, 17, size);
+  return interpolateByZoom(14.5, size * 0.62, 17, size);
 }
 
 /** The wire and the bulbs of one section. */

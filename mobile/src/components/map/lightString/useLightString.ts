@@ -19,6 +19,7 @@ interface LightStringOptions {
   activeStartM: number;
   activeEndM: number;
   isTwinkling: boolean;
+  spacingPx?: number;
 }
 
 interface LightStringResult {
@@ -34,11 +35,12 @@ export function useLightString({
   activeStartM,
   activeEndM,
   isTwinkling,
+  spacingPx,
 }: LightStringOptions): LightStringResult {
   const [level, updateCamera] = useDetailLevel();
   const { data, spacingM } = useMemo(
-    () => (route && level ? buildLightString(route, level) : EMPTY_STRING),
-    [route, level],
+    () => (route && level ? buildLightString(route, level, spacingPx) : EMPTY_STRING),
+    [route, level, spacingPx],
   );
 
   // Whole indexes, so that a fix between two bulbs changes no layer.

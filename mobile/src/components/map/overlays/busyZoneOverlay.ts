@@ -28,7 +28,6 @@ const LAYERS: OverlayLayer[] = [
       'symbol-placement': 'line',
       'symbol-spacing': 520,
       'icon-rotation-alignment': 'viewport',
-      'icon-padding': 24,
       'icon-image': 'busy_road',
       'icon-size': interpolateByZoom(15, 0.7, 17, 1),
     },

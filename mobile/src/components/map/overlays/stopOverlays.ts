@@ -82,7 +82,6 @@ function createMarkerLayer(id: string, radiusPx: number, canOverlap: boolean): O
       'icon-image': ['get', 'image'],
       'icon-size': interpolateByZoom(14, FAR_SCALE, 17, 1),
       'icon-anchor': 'bottom',
-      'icon-padding': 0,
       'icon-allow-overlap': canOverlap,
       'text-field': ['get', 'label'],
       'text-font': [MAP_FONT_STACK],

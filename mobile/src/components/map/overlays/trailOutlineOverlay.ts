@@ -2,7 +2,7 @@ import { measureLine } from '@glimmerlane/core/geo/measuredLine';
 import type { TrailSummary } from '@glimmerlane/core/model/trail';
 import type { MapOverlay, OverlayLayer } from '../../../device/map/MapView';
 import { bulbColors } from '../../../theme/theme';
-import { buildLightString } from '../lightString/buildLightString';
+import { buildLightString, COMPACT_BULB_SPACING_PX } from '../lightString/buildLightString';
 import type { DetailLevel } from '../lightString/detailLevel';
 import { mapColors } from '../mapColors';
 import { matchProperty, selectByBulbColor } from './expressions';
@@ -10,8 +10,6 @@ import { collectFeatures } from './features';
 
 const MIN_ZOOM = 12.5;
 const MAX_OUTLINE_COUNT = 10;
-/** Small bulbs sit closer together than a walk's do. */
-const DENSITY_ZOOM_OFFSET = 0.5;
 
 const LAYERS: OverlayLayer[] = [
   {
@@ -46,8 +44,8 @@ export function createTrailOutlineOverlay(
 ): MapOverlay {
   const features = trails.slice(0, MAX_OUTLINE_COUNT).flatMap(({ routeOutline }) => {
     if (!level || level.zoom < MIN_ZOOM || routeOutline.length < 2) return [];
-    const denserLevel = { ...level, zoom: level.zoom + DENSITY_ZOOM_OFFSET };
-    return buildLightString(measureLine(routeOutline), denserLevel).data.features;
+    return buildLightString(measureLine(routeOutline), level, COMPACT_BULB_SPACING_PX).data
+      .features;
   });
   return { id: 'trail-outlines', data: collectFeatures(features), layers: LAYERS };
 }

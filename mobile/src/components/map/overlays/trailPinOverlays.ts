@@ -5,7 +5,7 @@ import type { TrailSummary } from '@glimmerlane/core/model/trail';
 import Supercluster from 'supercluster';
 import type { MapOverlay, OverlayLayer } from '../../../device/map/MapView';
 import { colors } from '../../../theme/theme';
-import { matchProperty, UNCONDITIONAL_ICON_LAYOUT } from './expressions';
+import { matchProperty } from './expressions';
 import { collectFeatures, createPointFeature } from './features';
 
 export type TrailPin = { position: LngLat; label: string } & (
@@ -32,7 +32,7 @@ const PIN_LAYERS: OverlayLayer[] = [
     id: 'trail-pins',
     type: 'symbol',
     filter: matchProperty('kind', 'trail'),
-    layout: { ...UNCONDITIONAL_ICON_LAYOUT, 'icon-image': 'trail_pin' },
+    layout: { 'icon-allow-overlap': true, 'icon-image': 'trail_pin' },
   },
 ];
 
@@ -44,10 +44,11 @@ const LABEL_LAYERS: OverlayLayer[] = [
     layout: {
       'text-field': ['get', 'label'],
       'text-font': [MAP_FONT_STACK],
-      'text-size': 13,
-      'text-max-width': 9,
+      'text-size': 12,
+      'text-max-width': 7,
+      'text-padding': 0,
       'text-anchor': 'top',
-      'text-offset': [0, 1.7],
+      'text-offset': [0, 1.8],
     },
     paint: { 'text-color': colors.text, 'text-halo-color': colors.night, 'text-halo-width': 2 },
   },
@@ -59,6 +60,7 @@ const LABEL_LAYERS: OverlayLayer[] = [
       'text-field': ['get', 'label'],
       'text-font': [MAP_FONT_STACK],
       'text-size': 17,
+      'text-offset': [0, 0.12],
       'text-allow-overlap': true,
     },
     paint: { 'text-color': colors.night },
