@@ -3,7 +3,15 @@ import { z } from 'zod';
 const longitudeSchema = z.number().min(-180).max(180);
 const latitudeSchema = z.number().min(-90).max(90);
 
-export const latLngSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+/** PostgreSQL's arithmetic raises an underflow error on subnormal numbers. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < Number.EPSILON ? 0 : degrees;
+}
+
+export const latLngSchema = z.object({
+  lat: latitudeSchema.overwrite(flushToZero),
+  lng: longitudeSchema.overwrite(flushToZero),
+});
 export type LatLng = z.infer<typeof latLngSchema>;
 
 /** A GeoJSON position. */
