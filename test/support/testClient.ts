@@ -4,8 +4,8 @@ import { toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import { encodeCode, TRAIL_ID_LENGTH } from '@glimmerlane/core/model/ids';
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import type { ApiClient } from '@glimmerlane/mobile/src/api/ApiClient';
-import { createApiClient } from '@glimmerlane/mobile/src/api/createApiClient';
 import { createUuid, sampleProjection } from './samplePack';
 
 const PUBLISH_POLL_INTERVAL_MS = 25;
@@ -16,10 +16,7 @@ const STOP_POINTS: Point[] = [
   [120, 212],
 ];
 
-/** The app's own API client, with a fixed token or none. */
-export function createClient(apiUrl: string, token: string | null = null) {
-  return createApiClient({ apiUrl, getToken: () => token, onTokenRejected() {} });
-}
+export const createClient = connectApi;
 
 export async function registerUser(apiUrl: string) {
   const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };

@@ -5,19 +5,23 @@ import {
   getDatabaseName,
   getDatabaseUrl,
 } from '@glimmerlane/dev/server/localDatabase';
+import { describeStartupFailure } from '@glimmerlane/dev/server/startupAdvice';
 import { migrateDatabase } from '@glimmerlane/server/database/migrate';
 import { createPool } from '@glimmerlane/server/database/pool';
 import { pino } from 'pino';
 
 export const silentLogger = pino({ level: 'silent' });
 
-/** A migrated throwaway database. `drop` closes the pool and removes the database. */
-export async function createTestDatabase() {
+function rethrowWithAdvice(cause: unknown): never {
+  throw new Error(describeStartupFailure(cause), { cause });
+}
+
+/** An empty throwaway database. `drop` closes the pool and removes the database. */
+export async function createEmptyDatabase() {
   const name = getDatabaseName(`test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(name);
+  await createDatabaseIfMissing(name).catch(rethrowWithAdvice);
   const url = getDatabaseUrl(name);
   const pool = createPool(url, silentLogger);
-  await migrateDatabase(pool, silentLogger);
   return {
     name,
     url,
@@ -27,4 +31,16 @@ export async function createTestDatabase() {
       await dropDatabase(name);
     },
   };
+}
+
+/** A migrated throwaway database. */
+export async function createTestDatabase() {
+  const database = await createEmptyDatabase();
+  try {
+    await migrateDatabase(database.pool, silentLogger);
+  } catch (error) {
+    await database.drop();
+    rethrowWithAdvice(error);
+  }
+  return database;
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { MailMessage } from '@glimmerlane/server/mail/Mailer';
+import { createMailOutbox } from '@glimmerlane/dev/server/mailOutbox';
 import { importMap } from '@glimmerlane/server/maps/importMap';
 import type { Settings } from '@glimmerlane/server/settings';
 import { startServer } from '@glimmerlane/server/startServer';
@@ -25,6 +25,7 @@ export async function createTestStorage(map = SAMPLE_TOWN) {
     host: '127.0.0.1',
     port: 0,
   };
+  await mkdir(settings.mediaDirectory);
   return {
     pool: database.pool,
     settings,
@@ -42,16 +43,13 @@ export async function startTestServer(
 ) {
   const storage = await createTestStorage();
   const settings = { ...storage.settings, ...settingOverrides };
-  const sentMail: MailMessage[] = [];
-  const mailer = { sendMail: async (message: MailMessage) => void sentMail.push(message) };
+  const mailer = createMailOutbox();
   const server = await startServer(settings, { mailer, logger: silentLogger, ...dependencies });
   return {
     url: server.url,
     pool: storage.pool,
     settings,
-    sentMail,
-    /** Stops the server but keeps its storage. */
-    stop: server.close,
+    sentMail: mailer.messages,
     async close() {
       await server.close();
       await storage.remove();

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { trailDetailSchema, trailSummarySchema } from '@glimmerlane/core/model/trail';
 import { expect, test } from 'vitest';
+import { expectPackIntact } from '../../support/expectPackIntact';
 import { expectRefusal } from '../../support/expectRefusal';
 import { sendRequest } from '../../support/sendRequest';
 import { createClient, createPublishedTrail } from '../../support/testClient';
@@ -72,14 +72,7 @@ export async function describeTrails({ url, visitor, organiser }: ContractContex
   });
 
   test('every file of the pack has its stated size and hash', async () => {
-    const { files } = await visitor.getPack(trail.id);
-
-    expect(files).not.toHaveLength(0);
-    for (const file of files) {
-      const { bytes } = await sendRequest(url, `GET ${file.url}`);
-      const sha256 = createHash('sha256').update(bytes).digest('hex');
-      expect(file).toMatchObject({ bytes: bytes.length, sha256 });
-    }
+    await expectPackIntact(url, trail.id);
   });
 
   test('an invalid token does not block a download', async () => {

@@ -1,0 +1,127 @@
+import { MAX_ATTEMPT_COUNT } from '@glimmerlane/server/publishing/runPublishJob';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { expectRefusal } from '../../support/expectRefusal';
+import { createFakeSpeech } from '../../support/fakeSpeech';
+import {
+  createDraftInput,
+  createPublishedTrail,
+  createRoutedTrail,
+  publishAndWait,
+  registerUser,
+  waitForPublishJob,
+} from '../../support/testClient';
+import { startTestServer } from '../../support/testServer';
+
+const speech = createFakeSpeech();
+const server = await startTestServer({ speech });
+afterAll(server.close);
+afterEach(() => vi.restoreAllMocks());
+
+const user = await registerUser(server.url);
+const POLL_OPTIONS = { timeout: 30_000 };
+
+async function countRunningJobs() {
+  return (await server.pool.query(`SELECT FROM pgboss.job WHERE state <= 'active'`)).rowCount;
+}
+
+/** Starts publishing a new trail and blocks the build on one of its lines. */
+async function startBlockedBuild(owner = user) {
+  const { id } = await createRoutedTrail(owner);
+  const clip = await speech.synthesize('elf', 'Hello');
+  const blocking = new Promise<() => void>(resolveBlocking => {
+    vi.spyOn(speech, 'synthesize').mockImplementationOnce(
+      () => new Promise(resolveClip => resolveBlocking(() => resolveClip(clip))),
+    );
+  });
+  await owner.publishTrail(id);
+  const unblock = await blocking;
+  return {
+    id,
+    async finishBuild() {
+      unblock();
+      await expect.poll(countRunningJobs, POLL_OPTIONS).toBe(0);
+    },
+  };
+}
+
+test('a build reports progress and is not live until it is whole', async () => {
+  const { id, finishBuild } = await startBlockedBuild();
+
+  await expect
+    .poll(async () => (await user.getDraft(id)).publishJob?.progress, POLL_OPTIONS)
+    .toBeGreaterThan(0.5);
+  await expectRefusal(user.getPack(id), 'not_found');
+
+  await finishBuild();
+  expect((await user.getPack(id)).packVersion).toBe(1);
+});
+
+test('edits made during a build stay unpublished', async () => {
+  const { id, finishBuild } = await startBlockedBuild();
+
+  await user.saveDraft(id, createDraftInput({ name: 'Edited' }));
+  await finishBuild();
+
+  expect((await user.getPack(id)).name).toBe('Holly Lane Lights');
+  expect((await user.getDraft(id)).hasUnpublishedChanges).toBe(true);
+});
+
+test('an unpublish during a build wins', async () => {
+  const { id, finishBuild } = await startBlockedBuild();
+
+  await user.unpublishTrail(id);
+  await finishBuild();
+
+  await expectRefusal(user.getPack(id), 'not_found');
+});
+
+test('deleting the account during a build wins', async () => {
+  const owner = await registerUser(server.url);
+  const { id, finishBuild } = await startBlockedBuild(owner);
+
+  await owner.deleteAccount();
+  await finishBuild();
+
+  await expectRefusal(user.getPack(id), 'not_found');
+});
+
+test('a newer publish wins over an older build that ends later', async () => {
+  const { id, finishBuild } = await startBlockedBuild();
+
+  await user.saveDraft(id, createDraftInput({ name: 'Newer' }));
+  await publishAndWait(user, id);
+  await finishBuild();
+
+  expect(await user.getPack(id)).toMatchObject({ name: 'Newer', packVersion: 1 });
+});
+
+test('a failed build is reported without its internals and leaves the old version live', async () => {
+  const { id } = await createPublishedTrail(user);
+  vi.spyOn(speech, 'synthesize').mockRejectedValue(new Error('/internal/path'));
+
+  const { publishJob } = await publishAndWait(user, id);
+
+  expect(publishJob?.state).toBe('failed');
+  expect(publishJob?.failureMessage).not.toContain('/internal/path');
+  expect((await user.getPack(id)).packVersion).toBe(1);
+});
+
+test('a failure that the organiser can fix names its cause', async () => {
+  const draft = await createRoutedTrail(user);
+  draft.guideLines[0].text = '🎄';
+  await user.saveDraft(draft.id, draft);
+
+  expect((await publishAndWait(user, draft.id)).publishJob?.failureMessage).toContain('🎄');
+});
+
+test('a build that is interrupted too often fails', async () => {
+  const { id } = await createPublishedTrail(user);
+
+  await server.pool.query(
+    `UPDATE publish_jobs SET state = 'building', lease_expires_at = now(), attempt_count = $2
+     WHERE trail_id = $1`,
+    [id, MAX_ATTEMPT_COUNT],
+  );
+
+  expect((await waitForPublishJob(user, id)).publishJob?.failureMessage).toContain('interrupted');
+});
