@@ -1,8 +1,8 @@
 import { pino } from 'pino';
-import { describeError } from './describeError';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { readSettings } from './settings';
 import { startServer } from './startServer';
+import { describeStartupFailure } from './startupAdvice';
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
@@ -23,7 +23,6 @@ async function main(): Promise<void> {
 }
 
 main().catch(error => {
-  const { message, code } = describeError(error);
-  console.error(`The server could not start:\n${message || code}`);
+  console.error(`The server could not start: ${describeStartupFailure(error)}`);
   process.exit(1);
 });

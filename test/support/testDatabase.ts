@@ -5,9 +5,9 @@ import {
   getDatabaseName,
   getDatabaseUrl,
 } from '@glimmerlane/dev/server/localDatabase';
-import { describeStartupFailure } from '@glimmerlane/dev/server/startupAdvice';
 import { migrateDatabase } from '@glimmerlane/server/database/migrate';
 import { createPool } from '@glimmerlane/server/database/pool';
+import { describeStartupFailure } from '@glimmerlane/server/startupAdvice';
 import { pino } from 'pino';
 
 export const silentLogger = pino({ level: 'silent' });
