@@ -39,17 +39,22 @@ function findRoadsideStretches(
     .filter(stretch => stretch.endM > stretch.startM);
 }
 
-/** The width of the main road, if the step starts at a node on one. Bridges share no node. */
-function findJunctionStretches({ step, startM }: MeasuredStep, lengthM: number): BusyStretch[] {
-  const node = getNodeAt(step.segment, step.startFraction);
-  if (node === null || node.mainRoadCount === 0) return [];
-  return [
-    {
-      startM: Math.max(0, startM - HALF_CARRIAGEWAY_WIDTH_M),
-      endM: Math.min(lengthM, startM + HALF_CARRIAGEWAY_WIDTH_M),
-      hasCrossing: step.startsWithCrossing,
-    },
+/** The width of the main road at each end of the step that is on one. Bridges share no node. */
+function findJunctionStretches(
+  { step, startM, endM }: MeasuredStep,
+  lengthM: number,
+): BusyStretch[] {
+  const ends = [
+    { fraction: step.startFraction, atRouteM: startM, hasCrossing: step.startsWithCrossing },
+    { fraction: step.fraction, atRouteM: endM, hasCrossing: false },
   ];
+  return ends
+    .filter(({ fraction }) => (getNodeAt(step.segment, fraction)?.mainRoadCount ?? 0) > 0)
+    .map(({ atRouteM, hasCrossing }) => ({
+      startM: Math.max(0, atRouteM - HALF_CARRIAGEWAY_WIDTH_M),
+      endM: Math.min(lengthM, atRouteM + HALF_CARRIAGEWAY_WIDTH_M),
+      hasCrossing,
+    }));
 }
 
 function mergeStretches(sortedStretches: BusyStretch[], maxGapM: number): BusyStretch[] {
