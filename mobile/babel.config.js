@@ -1,4 +1,14 @@
-module.exports = {
+const { readBuildSettings } = require('./buildSettings');
+
+function createSettingsOverride(isRelease) {
+  const { apiUrl, mapboxToken } = readBuildSettings(process.env, isRelease);
+  return {
+    test: './index.ts',
+    plugins: [['transform-define', { API_URL: apiUrl, MAPBOX_TOKEN: mapboxToken }]],
+  };
+}
+
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod uses `export * as`, which the preset does not transform.
@@ -6,4 +16,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
-};
+  // Tests pass their own settings to the runtime.
+  overrides: api.env('test') ? [] : [createSettingsOverride(api.env('production'))],
+});

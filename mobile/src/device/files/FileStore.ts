@@ -21,9 +21,9 @@ export interface FileStore {
   exists(path: string): Promise<boolean>;
   readText(path: string): Promise<string>;
   writeFile(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
-  /** Rejects if `targetPath` exists. */
+  /** `targetPath` must not exist: iOS rejects if it does. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
-  /** Rejects if `targetPath` exists. */
+  /** `targetPath` must not exist: iOS rejects if it does. */
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Moves a temporary file from the camera or the resizer into the store, as `moveFile` does. */
   importFile(sourceUri: string, targetPath: string): Promise<void>;
