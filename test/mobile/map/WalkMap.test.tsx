@@ -1,8 +1,5 @@
 import { toLatLng, toLngLat } from '@glimmerlane/core/geo/projection';
-import {
-  projectToPixel,
-  unprojectPixel,
-} from '@glimmerlane/mobile/src/components/map/camera/mercator';
+import { offsetPosition } from '@glimmerlane/mobile/src/components/map/camera/mercator';
 import { TWINKLE_STEP_MS } from '@glimmerlane/mobile/src/components/map/lightString/lightStringLayers';
 import { WalkMap } from '@glimmerlane/mobile/src/components/map/WalkMap';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -117,9 +114,8 @@ test.each([
   [60, []],
 ])('a press %i points beside a stop reports %j', async (offsetPx, expectedCalls) => {
   const { props } = await renderWalkMap();
-  const [x, y] = projectToPixel(toLngLat(pack.stops[1].location), 17);
 
-  fireEvent.press(getMap(), unprojectPixel([x + offsetPx, y], 17));
+  fireEvent.press(getMap(), offsetPosition(toLngLat(pack.stops[1].location), offsetPx, 0, 17));
 
   expect(props.onStopPress.mock.calls).toEqual(expectedCalls);
 });
@@ -133,6 +129,12 @@ describe('the camera', () => {
     await renderWalkMap();
 
     expect(getCameraPoint()[0]).toBe(131);
+  });
+
+  test('centres between the walker and the pin of a stop that is near', async () => {
+    await renderWalkMap(createFixProps(160));
+
+    expect(getCameraPoint()).toEqual([180, 45]);
   });
 
   test('frames the whole trail in the overview', async () => {

@@ -80,12 +80,13 @@ export function WalkMap({
   const trailTarget = useMemo(() => createTrailTarget(pack), [pack]);
   const target = useMemo(() => {
     if (cameraMode === 'overview') return trailTarget;
+    const leg = { route, startM: progressM, endM: legEndM };
+    const stopLocation = pack.stops.find(stop => stop.id === nextStopId)?.location;
     // Outside the pack's area there is no map to follow the walker on.
     if (position && isInsideBounds(toLngLat(position), pack.mapBounds)) {
-      return createFollowTarget(route, progressM, position, detour);
+      return createFollowTarget(position, leg, detour, stopLocation);
     }
-    const nextStop = pack.stops.find(stop => stop.id === nextStopId);
-    return nextStop ? createLegTarget(route, progressM, legEndM, nextStop.location) : trailTarget;
+    return stopLocation ? createLegTarget(leg, stopLocation) : trailTarget;
   }, [cameraMode, trailTarget, pack, route, position, detour, progressM, legEndM, nextStopId]);
 
   function handlePress(press: MapPress): void {

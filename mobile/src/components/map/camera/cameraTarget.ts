@@ -11,11 +11,12 @@ export interface CameraTarget {
   maxZoom: number;
   /** The camera shifts towards this position, as far as keeps the centre of `bounds` in view. */
   lookAhead?: LngLat;
+  verticalMarginPx?: number;
 }
 
 /** Leaves room for a marker on the edge of the bounds. */
 const FIT_MARGIN_PX = { x: 28, y: 42 };
-const MAX_LOOK_AHEAD_FRACTION = 0.25;
+const LOOK_AHEAD_MARGIN_PX = 44;
 
 export function createPointTarget(centre: LngLat, zoom: number): CameraTarget {
   return { bounds: [...centre, ...centre], maxZoom: zoom };
@@ -28,15 +29,15 @@ export function computeCamera(target: CameraTarget, frame: MapFrame, minZoom: nu
   const [right, bottom] = projectToPixel([east < west ? east + 360 : east, south], 0);
   const scale = Math.min(
     (area.width - 2 * FIT_MARGIN_PX.x) / (right - left),
-    (area.height - 2 * FIT_MARGIN_PX.y) / (bottom - top),
+    (area.height - 2 * (target.verticalMarginPx ?? FIT_MARGIN_PX.y)) / (bottom - top),
   );
   const zoom = clamp(Math.log2(scale), minZoom, target.maxZoom);
   const x = ((left + right) / 2) * 2 ** zoom;
   const y = ((top + bottom) / 2) * 2 ** zoom;
 
   const [aheadX, aheadY] = target.lookAhead ? projectToPixel(target.lookAhead, zoom) : [x, y];
-  const maxShiftX = area.width * MAX_LOOK_AHEAD_FRACTION;
-  const maxShiftY = area.height * MAX_LOOK_AHEAD_FRACTION;
+  const maxShiftX = area.width / 2 - LOOK_AHEAD_MARGIN_PX;
+  const maxShiftY = area.height / 2 - LOOK_AHEAD_MARGIN_PX;
   const shiftX = clamp((aheadX - x) / 2, -maxShiftX, maxShiftX);
   const shiftY = clamp((aheadY - y) / 2, -maxShiftY, maxShiftY);
 

@@ -32,6 +32,16 @@ export function wrapPosition([lng, lat]: LngLat): LngLat {
   return [lng - 360 * Math.round(lng / 360), lat];
 }
 
+export function offsetPosition(
+  position: LngLat,
+  rightPx: number,
+  downPx: number,
+  zoom: number,
+): LngLat {
+  const [x, y] = projectToPixel(position, zoom);
+  return wrapPosition(unprojectPixel([x + rightPx, y + downPx], zoom));
+}
+
 export function measureDistancePx(from: LngLat, to: LngLat, zoom: number): number {
   return measurePointDistance(projectToPixel(from, zoom), projectToPixel(to, zoom));
 }

@@ -1,6 +1,6 @@
 import type { Bounds, LngLat } from '@glimmerlane/core/model/geometry';
 import type { MapCamera } from '../../../device/map/MapView';
-import { getWorldSizePx, projectToPixel, unprojectPixel, wrapPosition } from './mercator';
+import { getWorldSizePx, offsetPosition } from './mercator';
 
 /** The edges of a map that cards and sheets cover, in points. */
 export interface MapPadding {
@@ -31,7 +31,7 @@ export interface Viewport {
   bounds: Bounds;
 }
 
-const MIN_UNCOVERED_SIZE_PX = 120;
+const MIN_UNCOVERED_SIZE_PX = 150;
 
 export function getUncoveredArea(frame: MapFrame): UncoveredArea {
   return {
@@ -44,19 +44,13 @@ export function getUncoveredArea(frame: MapFrame): UncoveredArea {
 
 /** The bounds are always valid for the API, also across the antimeridian or round the world. */
 export function computeViewport({ centre, zoom }: MapCamera, frame: MapFrame): Viewport {
-  const [x, y] = projectToPixel(centre, zoom);
-
-  function getPositionAt(offsetX: number, offsetY: number): LngLat {
-    return wrapPosition(unprojectPixel([x + offsetX, y + offsetY], zoom));
-  }
-
   const { offsetX, offsetY } = getUncoveredArea(frame);
-  const [west, south] = getPositionAt(-frame.width / 2, frame.height / 2);
-  const [east, north] = getPositionAt(frame.width / 2, -frame.height / 2);
+  const [west, south] = offsetPosition(centre, -frame.width / 2, frame.height / 2, zoom);
+  const [east, north] = offsetPosition(centre, frame.width / 2, -frame.height / 2, zoom);
   const showsAllLongitudes = frame.width >= getWorldSizePx(zoom) - 1;
   return {
     zoom,
-    centre: getPositionAt(offsetX, offsetY),
+    centre: offsetPosition(centre, offsetX, offsetY, zoom),
     bounds: showsAllLongitudes ? [-180, south, 180, north] : [west, south, east, north],
   };
 }

@@ -10,6 +10,15 @@ import type { CameraTarget } from './cameraTarget';
 /** A phone shows about 150 m across, at British latitudes. */
 export const FOLLOW_ZOOM = 17;
 const LOOK_AHEAD_M = 60;
+const STOP_APPROACH_M = 140;
+const NEXT_PIN_HEIGHT_PX = 56;
+
+/** The part of `route` from the walker to the next stop. */
+interface Leg {
+  route: MeasuredLine;
+  startM: number;
+  endM: number;
+}
 
 /** Frames a trail's route and all of its stops. */
 export function createTrailTarget({
@@ -20,27 +29,34 @@ export function createTrailTarget({
   return { bounds: computeBounds(positions), maxZoom: FOLLOW_ZOOM };
 }
 
-/** Frames a leg and the stop that it leads to, for a walker with no position. */
-export function createLegTarget(
-  route: MeasuredLine,
-  startM: number,
-  endM: number,
-  stopLocation: LatLng,
-): CameraTarget {
-  const leg = sliceLine(route, startM, Math.max(startM, endM)).map(route.projection.unproject);
-  return { bounds: computeBounds([...leg, toLngLat(stopLocation)]), maxZoom: FOLLOW_ZOOM };
+/** Frames a leg and the pin of its stop, for a walker with no position. */
+export function createLegTarget({ route, startM, endM }: Leg, stopLocation: LatLng): CameraTarget {
+  const positions = sliceLine(route, startM, Math.max(startM, endM)).map(
+    route.projection.unproject,
+  );
+  return {
+    bounds: computeBounds([...positions, toLngLat(stopLocation)]),
+    maxZoom: FOLLOW_ZOOM,
+    verticalMarginPx: NEXT_PIN_HEIGHT_PX,
+  };
 }
 
-/** Keeps the walker in view with the way ahead: the detour's end, or the route's next stretch. */
+function findLookAhead({ route, startM, endM }: Leg, stopLocation?: LatLng): LngLat {
+  if (stopLocation && endM - startM < STOP_APPROACH_M) {
+    return offsetPosition(toLngLat(stopLocation), 0, -NEXT_PIN_HEIGHT_PX / 2, FOLLOW_ZOOM);
+  }
+  return route.projection.unproject(getPointAt(route, startM + LOOK_AHEAD_M));
+}
+
+/** Keeps the walker in view with what is ahead: a detour's end, a near stop, or else the route. */
 export function createFollowTarget(
-  route: MeasuredLine,
-  progressM: number,
   position: LatLng,
+  leg: Leg,
   detour: LngLat[] | null,
+  stopLocation?: LatLng,
 ): CameraTarget {
-  const routeAhead = route.projection.unproject(getPointAt(route, progressM + LOOK_AHEAD_M));
   return {
     ...createPointTarget(toLngLat(position), FOLLOW_ZOOM),
-    lookAhead: detour?.at(-1) ?? routeAhead,
+    lookAhead: detour?.at(-1) ?? findLookAhead(leg, stopLocation),
   };
 }

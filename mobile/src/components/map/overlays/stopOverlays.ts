@@ -6,7 +6,7 @@ import type { MapOverlay, OverlayLayer } from '../../../device/map/MapView';
 import { colors } from '../../../theme/theme';
 import { findPressedItem } from '../camera/findPressedItem';
 import type { MapPress } from '../camera/findPressedItem';
-import { projectToPixel, unprojectPixel } from '../camera/mercator';
+import { offsetPosition } from '../camera/mercator';
 import { FOLLOW_ZOOM } from '../camera/walkTargets';
 import { mapColors } from '../mapColors';
 import { interpolateByZoom, matchProperty } from './expressions';
@@ -114,8 +114,7 @@ export function findPressedStop(
   radiusPx?: number,
 ): MapStop | null {
   function getPinMiddle({ location }: MapStop): LngLat {
-    const [x, y] = projectToPixel(toLngLat(location), press.zoom);
-    return unprojectPixel([x, y - PIN_MIDDLE_PX], press.zoom);
+    return offsetPosition(toLngLat(location), 0, -PIN_MIDDLE_PX, press.zoom);
   }
   return findPressedItem(press, stops, getPinMiddle, radiusPx);
 }
