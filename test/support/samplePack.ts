@@ -2,7 +2,10 @@ import { createHash } from 'node:crypto';
 import { computeBounds, expandBounds, getBoundsCentre } from '@glimmerlane/core/geo/bounds';
 import { getPointAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { createProjection, toLatLng } from '@glimmerlane/core/geo/projection';
+import type { Point } from '@glimmerlane/core/geo/projection';
+import type { Guide } from '@glimmerlane/core/model/guide';
 import { GUIDES, STOCK_LINE_KEYS } from '@glimmerlane/core/model/guide';
+import type { PackFile } from '@glimmerlane/core/model/pack';
 import { PACK_FORMAT_VERSION, PACK_PATHS, trailPackSchema } from '@glimmerlane/core/model/pack';
 
 export const SAMPLE_TRAIL_ID = 'H011Y234';
@@ -23,7 +26,7 @@ export function createSamplePack({
     [0, 0],
     [200, 0],
     [200, 200],
-  ],
+  ] as Point[],
   stopDistancesM = [60, 280, 400],
   turns = [{ atRouteM: 200, direction: 'left', text: 'Turn left into Holly Lane.' }],
   magicWord = 'JOY',
@@ -34,9 +37,9 @@ export function createSamplePack({
   const route = measureLine(coordinates);
   const bounds = computeBounds(coordinates);
   const contents = new Map();
-  const files = [];
+  const files: PackFile[] = [];
 
-  function addFile(path, guide, text) {
+  function addFile(path: string, guide: Guide | null, text: string) {
     const url = `/trails/${id}/packs/${packVersion}/${path}`;
     const content = Buffer.from(text);
     contents.set(url, content);
@@ -50,7 +53,7 @@ export function createSamplePack({
     return url;
   }
 
-  function addClip(guide, name, text) {
+  function addClip(guide: Guide, name: string, text: string) {
     const audioPath = `audio/${guide}/${name}.mp3`;
     return {
       guide,
