@@ -6,6 +6,7 @@ import type { LatLng, LngLat } from '@glimmerlane/core/model/geometry';
 import type { TrailDetail } from '@glimmerlane/core/model/trail';
 import { createPointTarget } from './cameraTarget';
 import type { CameraTarget } from './cameraTarget';
+import { offsetPosition } from './mercator';
 
 /** A phone shows about 150 m across, at British latitudes. */
 export const FOLLOW_ZOOM = 17;
