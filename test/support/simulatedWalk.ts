@@ -42,6 +42,17 @@ const TYPICAL_CONDITIONS: WalkConditions = {
   hasWrongTurn: false,
 };
 
+export const WALK_SCENARIOS = {
+  typical: {},
+  'poor signal': { driftSigmaM: 8 },
+  '300 m with no fixes': { gapLengthM: 300 },
+  'joining late': { joinShare: 0.4 },
+  'a wrong turn': { hasWrongTurn: true },
+  'the far pavement': { pavementOffsetM: 9 },
+  'jittery fixes': { driftSigmaM: 2, jitterSigmaM: 4 },
+  'a fix every 5 s': { fixIntervalS: 5 },
+} satisfies Record<string, Partial<WalkConditions>>;
+
 /** Where the family really is. `strayedM` is the distance walked since a wrong turn. */
 export interface TruePosition {
   atRouteM: number;
@@ -57,6 +68,18 @@ export interface SimulatedWalk {
 }
 
 type RandomRange = (min: number, max: number) => number;
+
+export function createRandomSource(seed: number): {
+  pickBetween: RandomRange;
+  pickNormal(): number;
+} {
+  // The multiplier spreads consecutive seeds, whose first numbers would otherwise be alike.
+  const pickUniform = randomLcg(Math.imul(seed, 2654435761) >>> 0);
+  return {
+    pickBetween: (min, max) => min + (max - min) * pickUniform(),
+    pickNormal: randomNormal.source(pickUniform)(),
+  };
+}
 
 /** The pavement rounds each corner, and so cuts it on the inside. */
 function getPavementPoint(route: MeasuredLine, atRouteM: number, offsetM: number): Point {
@@ -145,9 +168,7 @@ export function simulateWalk(
 ): SimulatedWalk {
   const conditions = { ...TYPICAL_CONDITIONS, ...overrides };
   const { driftSigmaM, jitterSigmaM, fixIntervalS, gapLengthM } = conditions;
-  const pickUniform = randomLcg(Math.imul(seed, 2654435761) >>> 0);
-  const pickNormal = randomNormal.source(pickUniform)();
-  const pickBetween: RandomRange = (min, max) => min + (max - min) * pickUniform();
+  const { pickBetween, pickNormal } = createRandomSource(seed);
 
   const route = measureLine(trail.routeGeometry.coordinates);
   const gapStartM = pickBetween(0.2, 0.5) * route.lengthM;
@@ -160,7 +181,7 @@ export function simulateWalk(
     drift = drift.map(axisM => axisM * driftDecay + driftStepM * pickNormal());
     const isInGap = position.atRouteM > gapStartM && position.atRouteM < gapStartM + gapLengthM;
     if (isInGap || second % fixIntervalS !== 0) return;
-    const sigmaM = pickUniform() < OUTLIER_PROBABILITY ? OUTLIER_SIGMA_M : jitterSigmaM;
+    const sigmaM = pickBetween(0, 1) < OUTLIER_PROBABILITY ? OUTLIER_SIGMA_M : jitterSigmaM;
     const [x, y] = position.point.map((axisM, axis) => axisM + drift[axis] + sigmaM * pickNormal());
     walk.fixes.push({
       ...toLatLng(route.projection.unproject([x, y])),

@@ -1,4 +1,5 @@
 import { getPointAt } from '../geo/measuredLine';
+import { measureBearing, measureTurnAngle } from '../geo/plane';
 import { measureDistanceM, toLngLat } from '../geo/projection';
 import type { LngLat } from '../model/geometry';
 import { getToleranceM } from './fix';
@@ -15,6 +16,8 @@ const REJOIN_REACH_M = 400;
 const REJOIN_OVERLAP_M = 30;
 const LOOK_AHEAD_M = 20;
 const SAME_WAY_DISTANCE_M = 8;
+const FIRST_STRETCH_M = 10;
+const TURN_ROUND_ANGLE_DEG = 125;
 
 /** A shortest path never doubles back, so its nearest point is enough to follow it. */
 export interface Detour {
@@ -92,4 +95,11 @@ export function isAlongRoute(trail: WalkTrail, detour: Detour, routeProgressM: n
   const detourAhead = getPositionAt(detour.line, detour.progressM + aheadM);
   const routeAhead = getPositionAt(trail.route, routeProgressM + aheadM);
   return measureDistanceM(detourAhead, routeAhead) < SAME_WAY_DISTANCE_M;
+}
+
+/** Whether a family heading `headingDeg` must turn round to begin the detour. */
+export function startsBehind({ line }: Detour, headingDeg: number | null): boolean {
+  if (headingDeg === null || line.lengthM < FIRST_STRETCH_M) return false;
+  const bearingDeg = measureBearing(line.points[0], getPointAt(line, FIRST_STRETCH_M));
+  return Math.abs(measureTurnAngle(headingDeg, bearingDeg)) > TURN_ROUND_ANGLE_DEG;
 }

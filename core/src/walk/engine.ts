@@ -1,9 +1,10 @@
 import type { PositionReading } from '../model/position';
 import { tickReachedStops, tickStop } from './arrival';
 import { remindAtBusyRoads } from './busyRoads';
-import { cancelDiversion, followDiversion, requestStop } from './diversion';
+import { cancelDiversion, requestStop } from './diversion';
 import { UNLOCATED_STATE } from './engineState';
 import type { EngineState, Transition, WalkEffect, WalkEvent } from './engineState';
+import { followDiversion } from './followDiversion';
 import { sayDueLines } from './guideLines';
 import { moveToStop } from './manualGuidance';
 import { measureMovement } from './odometer';

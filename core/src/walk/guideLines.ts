@@ -1,27 +1,50 @@
 import { ANNOUNCEMENT_DISTANCE_M } from '../directions/manoeuvre';
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
-import { isFollowingRoute, isSpoken, sayLine, sayStockLine } from './engineState';
-import type { Transition } from './engineState';
+import { isFollowingRoute, isSpoken, markSpoken, sayLine, sayStockLine } from './engineState';
+import type { EngineState, Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
-import { listBetween } from './routeOrder';
+import { listBetween, sortByRoute } from './routeOrder';
 import type { RouteItem } from './routeOrder';
-import type { WalkLine } from './walkTrail';
+import type { WalkLine, WalkTrail } from './walkTrail';
 
 /** A line further behind than this is dropped. */
-export const PASSED_LINE_M = 5;
+const PASSED_LINE_M = 5;
+/** One line can join its turn to a second, up to this much further on. */
+const JOINED_TURN_REACH_M = 20;
+/** A turn line before this is the way from the first stop, which holds however it was reached. */
+const MAX_DEPARTURE_M = 1;
 /** A family this far before a turn that they have heard has gone back, and will need it again. */
 const REWALK_DISTANCE_M = 35;
 const MIN_SPEAKING_PROBABILITY = 0.75;
 /** Further from the estimate than this, the family may be leaving the route. */
 const MAX_SPEAKING_ERROR: Tolerance = { baseM: 12, sigmaCount: 2.5 };
 
-/** The items that are due at `progressM` and not yet passed. */
-export function listDue<Item extends RouteItem>(sortedItems: Item[], progressM: number): Item[] {
+/** Lines before the returned distance are behind the family. */
+export function getPassedBeforeM(progressM: number): number {
   // Nothing at the very start can be approached, so it stays due over the first metres.
-  const startM = progressM <= ANNOUNCEMENT_DISTANCE_M ? 0 : progressM - PASSED_LINE_M;
-  return listBetween(sortedItems, startM, progressM + ANNOUNCEMENT_DISTANCE_M);
+  return progressM <= ANNOUNCEMENT_DISTANCE_M ? 0 : progressM - PASSED_LINE_M;
+}
+
+export function listDue<Item extends RouteItem>(sortedItems: Item[], progressM: number): Item[] {
+  return listBetween(sortedItems, getPassedBeforeM(progressM), progressM + ANNOUNCEMENT_DISTANCE_M);
+}
+
+/** Whether the family has made every turn that they were told about, and need only carry on. */
+export function isBetweenTurns(trail: WalkTrail, state: EngineState): boolean {
+  if (!state.tracker || !isFollowingRoute(state)) return false;
+  const { progressM } = state.tracker.estimate;
+  return listBetween(trail.lines.turn, progressM - JOINED_TURN_REACH_M, progressM).length === 0;
+}
+
+/** The route's turn at a junction is wrong for a family that arrives there by another street. */
+export function dropTurnsAt({ trail, state }: Transition, atRouteM: number): void {
+  const startM = Math.max(MAX_DEPARTURE_M, atRouteM - PASSED_LINE_M);
+  for (const line of listBetween(trail.lines.turn, startM, atRouteM + PASSED_LINE_M)) {
+    markSpoken(state, line);
+  }
+  state.rewalkFromM = atRouteM + PASSED_LINE_M;
 }
 
 function sayTurn(transition: Transition, line: WalkLine): void {
@@ -45,8 +68,12 @@ export function sayDueLines(transition: Transition, fix: Fix): void {
   if (errorM > getToleranceM(MAX_SPEAKING_ERROR, fix)) return;
 
   state.rewalkFromM = Math.min(state.rewalkFromM, progressM + REWALK_DISTANCE_M);
-  for (const line of listDue(trail.lines.turn, progressM)) sayTurn(transition, line);
-  for (const line of listDue(trail.lines.approachStop, progressM)) {
-    if (!isSpoken(state, line)) sayLine(transition, line);
+  const { turn, approachStop } = trail.lines;
+  for (const line of sortByRoute([
+    ...listDue(approachStop, progressM),
+    ...listDue(turn, progressM),
+  ])) {
+    if (line.triggerType === 'turn') sayTurn(transition, line);
+    else if (!isSpoken(state, line)) sayLine(transition, line);
   }
 }

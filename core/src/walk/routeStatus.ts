@@ -1,5 +1,5 @@
 import { measurePointDistance } from '../geo/plane';
-import { beginDiversion } from './diversion';
+import { beginDiversion, leadToStopBehind } from './diversion';
 import { getRouteProgressM, sayStockLine } from './engineState';
 import type { Transition } from './engineState';
 import { getToleranceM } from './fix';
@@ -43,6 +43,7 @@ function checkDirection(transition: Transition, fix: Fix, estimate: RouteEstimat
   const toleranceM = getToleranceM(isWrongWay ? RIGHT_WAY : WRONG_WAY, fix);
   if (measurePointDistance(state.turnedAt, fix.point) < toleranceM) return;
   state.turnedAt = null;
+  if (!isWrongWay && leadToStopBehind(transition, fix)) return;
   state.routeStatus = isWrongWay ? 'onRoute' : 'wrongWay';
   sayStockLine(transition, isWrongWay ? 'backOnRoute' : 'wrongWay');
 }

@@ -7,7 +7,7 @@ import type { Fix } from './fix';
 /** Without a ceiling, two readings of 1,400 m accuracy would tick every stop of a trail. */
 const MAX_FIX_ACCURACY_M = 75;
 const MAX_READING_AGE_MS = 30_000;
-export const SIGNAL_TIMEOUT_MS = 25_000;
+const SIGNAL_TIMEOUT_MS = 25_000;
 
 function isCurrent(state: EngineState, reading: PositionReading, nowMs: number): boolean {
   const { lat, lng, accuracyM, timeMs } = reading;

@@ -1,13 +1,14 @@
-import { ANNOUNCEMENT_DISTANCE_M } from '../directions/manoeuvre';
 import { measurePointDistance } from '../geo/plane';
 import type { StockLineKey } from '../model/guide';
 import { getRouteProgressM, isFollowingRoute } from './engineState';
 import type { EngineState, WalkEffect } from './engineState';
-import { PASSED_LINE_M } from './guideLines';
+import { getPassedBeforeM } from './guideLines';
 import type { WalkLine } from './walkTrail';
 
 /** A remark about a place no longer applies once the family is this far from where it was due. */
 const REMARK_REACH_M = 40;
+/** A direction lapses sooner: by this distance its corner is behind them. */
+const DIRECTION_REACH_M = 20;
 
 function isStockLineStale(key: StockLineKey, movedM: number, state: EngineState): boolean {
   switch (key) {
@@ -21,14 +22,15 @@ function isStockLineStale(key: StockLineKey, movedM: number, state: EngineState)
     case 'gpsLost':
       return state.gpsStatus === 'good';
     case 'busyRoad':
+    case 'backOnRoute':
       return movedM > REMARK_REACH_M;
     default:
-      return movedM > ANNOUNCEMENT_DISTANCE_M + PASSED_LINE_M;
+      return movedM > DIRECTION_REACH_M;
   }
 }
 
 function isTurnStale(line: WalkLine, state: EngineState): boolean {
-  return !isFollowingRoute(state) || getRouteProgressM(state) > line.atRouteM + PASSED_LINE_M;
+  return !isFollowingRoute(state) || line.atRouteM < getPassedBeforeM(getRouteProgressM(state));
 }
 
 function measureMovementM(before: EngineState, after: EngineState): number {

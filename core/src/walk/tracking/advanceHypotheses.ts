@@ -81,10 +81,8 @@ export function advanceHypotheses(
     const stayingWeight = from.standingWeight * stayProbability;
     if (stayingWeight > 0) addMove(from, from.atRouteM, stayingWeight, 1);
     for (const { lengthM, probability } of steps) {
-      const atRouteM = Math.max(
-        0,
-        Math.min(grid.length - 1, from.atRouteM + from.direction * lengthM),
-      );
+      const atRouteM = Math.min(from.atRouteM + from.direction * lengthM, grid.length - 1);
+      if (atRouteM < 0) break;
       const hazard =
         chanceHaltHazard + Math.abs(grid[atRouteM].haltHazard - grid[from.atRouteM].haltHazard);
       addMove(from, atRouteM, (from.weight - stayingWeight) * probability, hazard / (1 + hazard));

@@ -1,8 +1,11 @@
-import { clamp } from '../../geo/plane';
+import { clamp, measurePointDistance } from '../../geo/plane';
+import type { Fix } from '../fix';
 
 const MIN_PACE_MPS = 0.4;
 const MAX_PACE_MPS = 3;
 const PACE_MEMORY_S = 300;
+const SAMPLE_DURATION_S = 12;
+const MIN_SAMPLING_PROBABILITY = 0.6;
 /** The variance of the distance covered in a second: always, and extra until the pace is known. */
 const STEP_VARIANCE = 0.25;
 const UNKNOWN_PACE_VARIANCE = 1;
@@ -12,10 +15,12 @@ const STEP_SIGMA_COUNT = 3;
 export interface Pace {
   distanceM: number;
   durationS: number;
+  /** The start of the spell of unbroken walking that is being timed. */
+  sampleStart: Fix | null;
 }
 
 /** An assumed spell of walking at a family's usual pace, which real walking soon outweighs. */
-export const INITIAL_PACE: Pace = { distanceM: 16, durationS: 15 };
+export const INITIAL_PACE: Pace = { distanceM: 16, durationS: 15, sampleStart: null };
 
 /** A distance that a walking family may cover between two fixes. */
 export interface Step {
@@ -27,11 +32,17 @@ export function getSpeedMps({ distanceM, durationS }: Pace): number {
   return clamp(distanceM / durationS, MIN_PACE_MPS, MAX_PACE_MPS);
 }
 
-export function updatePace(pace: Pace, distanceM: number, durationS: number): Pace {
+/** Times the fixes themselves. Timing the estimate would let a wrong pace confirm itself. */
+export function updatePace(pace: Pace, fix: Fix, walkingProbability: number): Pace {
+  if (walkingProbability < MIN_SAMPLING_PROBABILITY) return { ...pace, sampleStart: null };
+  if (!pace.sampleStart) return { ...pace, sampleStart: fix };
+  const durationS = (fix.timeMs - pace.sampleStart.timeMs) / 1000;
+  if (durationS < SAMPLE_DURATION_S) return pace;
   const decay = Math.exp(-durationS / PACE_MEMORY_S);
   return {
-    distanceM: pace.distanceM * decay + distanceM,
+    distanceM: pace.distanceM * decay + measurePointDistance(pace.sampleStart.point, fix.point),
     durationS: pace.durationS * decay + durationS,
+    sampleStart: fix,
   };
 }
 

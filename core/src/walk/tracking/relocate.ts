@@ -10,7 +10,9 @@ const TRAVEL_TOLERANCE_M = 15;
 const TRAVEL_TOLERANCE_SHARE = 0.15;
 const REVERSAL_PROBABILITY = 0.02;
 const RECOVERY_PROBABILITY = 0.3;
-const STANDING_PROBABILITY = 0.2;
+/** The odds of standing against walking: anywhere, and extra for each unit of a cell's halt hazard. */
+const STANDING_ODDS = 0.15;
+const STANDING_ODDS_PER_HAZARD = 15;
 
 /** What is known when the fixes do not join up: at the start, and after a gap or a jump. */
 export interface RelocationPrior {
@@ -45,6 +47,11 @@ function listCandidateDistancesM({ grid, passes }: Surroundings, fix: Fix): numb
   return [...distancesM].filter(atRouteM => atRouteM >= 0 && atRouteM < grid.length);
 }
 
+function getStandingOdds({ grid }: Surroundings, atRouteM: number): number {
+  const hazard = grid[atRouteM].haltHazard - (grid[atRouteM - 1]?.haltHazard ?? 0);
+  return STANDING_ODDS + STANDING_ODDS_PER_HAZARD * hazard;
+}
+
 /** Starts fresh hypotheses wherever the route passes the fix. */
 export function relocate(
   surroundings: Surroundings,
@@ -56,9 +63,11 @@ export function relocate(
     const driftEastM = fix.point[0] - x;
     const driftNorthM = fix.point[1] - y;
     const likelihood = Math.exp(-(driftEastM ** 2 + driftNorthM ** 2) / (2 * fix.driftSigmaM ** 2));
+    const standingOdds = getStandingOdds(surroundings, atRouteM);
     return ([1, -1] as const).map(direction => {
-      const weight = likelihood * weighDirection(prior, atRouteM, direction);
-      const standingWeight = weight * STANDING_PROBABILITY;
+      const walkingWeight = likelihood * weighDirection(prior, atRouteM, direction);
+      const standingWeight = walkingWeight * standingOdds;
+      const weight = walkingWeight + standingWeight;
       return { atRouteM, direction, weight, standingWeight, driftEastM, driftNorthM };
     });
   });

@@ -21,8 +21,6 @@ const MAX_PREDICTION_S = 9;
 const MAX_OUTLIER_M = 35;
 /** The track is lost when another part of the route is nearer to the fix by this many sigmas. */
 const LOST_TRACK_SIGMAS = 3.5;
-/** A larger change in the estimate is a change of mind, and says nothing about pace. */
-const MAX_PACE_SAMPLE_M = 20;
 
 /** A hidden Markov model of the family's distance along the route. See docs/guidance.md. */
 export interface Tracker {
@@ -70,19 +68,13 @@ function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix)
     minTravelM: displacementM,
     maxTravelM: Math.max(displacementM, getSpeedMps(tracker.pace) * getElapsedS(tracker, fix)),
   });
-  return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix };
+  const pace = { ...tracker.pace, sampleStart: null };
+  return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix, pace };
 }
 
 function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, fix: Fix): boolean {
   const errorM = measurePointDistance(fix.point, getPointAt(route, estimate.progressM));
   return errorM - passes[0].offsetM > LOST_TRACK_SIGMAS * fix.driftSigmaM;
-}
-
-function learnPace(tracker: Tracker, estimate: RouteEstimate, elapsedS: number): Pace {
-  const advanceM =
-    tracker.hypotheses[0].direction * (estimate.progressM - tracker.estimate.progressM);
-  if (Math.abs(advanceM) > MAX_PACE_SAMPLE_M) return tracker.pace;
-  return updatePace(tracker.pace, advanceM, estimate.walkingProbability * elapsedS);
 }
 
 export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
@@ -110,5 +102,6 @@ export function updateTracker(surroundings: Surroundings, previous: Tracker, fix
   }
   const estimate = estimateProgress(hypotheses);
   if (hasLostTrack(surroundings, estimate, fix)) return relocateTracker(surroundings, tracker, fix);
-  return { ...tracker, hypotheses, estimate, fix, pace: learnPace(previous, estimate, elapsedS) };
+  const pace = updatePace(tracker.pace, fix, estimate.walkingProbability);
+  return { ...tracker, hypotheses, estimate, fix, pace };
 }

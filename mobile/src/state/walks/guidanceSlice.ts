@@ -11,7 +11,7 @@ export interface PlayingClip {
 interface GuidanceState {
   /** Null unless a walk is being tracked. */
   live: { walkId: string; guidance: Guidance } | null;
-  /** The guide's latest line. It stays after the clip ends, and is set while muted too. */
+  /** The guide's latest line. It stays while it applies, and is set while muted too. */
   caption: string | null;
   playingClip: PlayingClip | null;
   isHoldHandsCardVisible: boolean;
@@ -37,7 +37,7 @@ export const guidanceSlice = createSlice({
       state.live = payload;
     },
     guidanceEnded: state => ({ ...initialState, playingClip: state.playingClip }),
-    captionChanged(state, { payload }: PayloadAction<string>) {
+    captionChanged(state, { payload }: PayloadAction<string | null>) {
       state.caption = payload;
     },
     playingClipChanged(state, { payload }: PayloadAction<PlayingClip | null>) {

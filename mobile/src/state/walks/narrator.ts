@@ -1,5 +1,5 @@
 import type { StoreContext } from '../store';
-import { captionChanged, playingClipChanged } from './guidanceSlice';
+import { captionChanged, playingClipChanged, selectIsSpeaking } from './guidanceSlice';
 import { createPackUtterances } from './packUtterances';
 import type { PackUtterances } from './packUtterances';
 import { compareByPriority, createSpeechQueue } from './speechQueue';
@@ -17,7 +17,10 @@ export interface Narrator {
   announce(walkId: string, selectUtterances: UtteranceSelector): void;
   /** What the family asked to hear. It plays at once, muted or not. */
   playRequested(walkId: string, selectUtterances: UtteranceSelector): void;
-  sayAgain(): void;
+  /** Repeats the current line. False if there is none. */
+  sayAgain(): boolean;
+  /** Clears the caption if its line has ended and no longer applies. */
+  clearStaleCaption(): void;
   /** Stops the voice and forgets what was said. */
   reset(): void;
 }
@@ -35,9 +38,15 @@ export function createNarrator({ store, services }: StoreContext): Narrator {
     store.dispatch(captionChanged(utterance.text));
   }
 
+  /** The latest direction while it still applies, and otherwise the latest line. */
+  function findCurrentLine(): Utterance | null {
+    return latestDirection?.isStale?.() === false ? latestDirection : latestLine;
+  }
+
   const queue = createSpeechQueue(services.device.sound, utterance => {
     store.dispatch(playingClipChanged(utterance && { kind: utterance.kind, id: utterance.id }));
     if (utterance) showCaption(utterance);
+    else store.dispatch(captionChanged(findCurrentLine()?.text ?? null));
   });
 
   function listUtterances(walkId: string, selectUtterances: UtteranceSelector): Utterance[] {
@@ -61,14 +70,19 @@ export function createNarrator({ store, services }: StoreContext): Narrator {
     playRequested: (walkId, selectUtterances) =>
       queue.replace(listUtterances(walkId, selectUtterances)),
     sayAgain() {
-      const isDirectionCurrent = latestDirection?.isStale?.() === false;
-      const utterance = isDirectionCurrent ? latestDirection : latestLine;
-      if (utterance) queue.replace([{ ...utterance, isStale: undefined }]);
+      const utterance = findCurrentLine();
+      if (utterance) queue.replace([utterance]);
+      return utterance !== null;
+    },
+    clearStaleCaption() {
+      if (selectIsSpeaking(store.getState()) || !findCurrentLine()?.isStale?.()) return;
+      latestLine = null;
+      store.dispatch(captionChanged(null));
     },
     reset() {
-      queue.replace([]);
       latestLine = null;
       latestDirection = null;
+      queue.replace([]);
     },
   };
 }

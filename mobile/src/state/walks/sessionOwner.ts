@@ -40,7 +40,8 @@ export function ownWalkSession(
       if (!walk || !pack) return;
       narrator.reset();
       session = createWalkSession(context, narrator, walk, pack);
-      if (walk.id !== previousWalkId) session.greet();
+      if (walk.id === previousWalkId) return;
+      session.sayStockLine(walk.progressM === null ? 'greeting' : 'welcomeBack');
     },
   });
 

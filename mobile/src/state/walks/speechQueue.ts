@@ -69,9 +69,12 @@ export function createSpeechQueue(
   }
 
   function playNext(): void {
-    if (playback) clearTimeout(playback.timer);
     dropStaleUtterances();
-    const utterance = pending.shift();
+    switchTo(pending.shift());
+  }
+
+  function switchTo(utterance: Utterance | undefined): void {
+    if (playback) clearTimeout(playback.timer);
     if (utterance) {
       startPlayback(utterance);
     } else if (playback) {
@@ -100,8 +103,8 @@ export function createSpeechQueue(
       }
     },
     replace(utterances) {
-      pending = [...utterances];
-      playNext();
+      pending = utterances.slice(1);
+      switchTo(utterances.at(0));
     },
     remove(predicate) {
       pending = pending.filter(utterance => !predicate(utterance));

@@ -50,7 +50,7 @@ export interface WalkController {
   leadToStop(stopId: string | null): void;
   dismissHoldHandsCard(): void;
 
-  /** Repeats the latest direction while it still applies, and otherwise the latest line. */
+  /** Repeats the captioned line. Once that no longer applies, the guide says to carry on. */
   sayAgain(): void;
   playLines(walkId: string, lineIds: string[]): void;
   playChapter(walkId: string, stopId: string): void;
@@ -108,7 +108,9 @@ export function createWalkController(context: StoreContext): WalkController {
     leadToStop: stopId => getSession()?.handleEvent({ type: 'leadToStop', stopId }),
     dismissHoldHandsCard: () => void dispatch(holdHandsCardToggled(false)),
 
-    sayAgain: narrator.sayAgain,
+    sayAgain() {
+      if (!narrator.sayAgain()) getSession()?.sayStockLine('straight');
+    },
     playLines: (walkId, lineIds) =>
       narrator.playRequested(walkId, utterances => lineIds.flatMap(utterances.getGuideLine)),
     playChapter: (walkId, stopId) =>

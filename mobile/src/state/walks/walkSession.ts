@@ -1,9 +1,11 @@
+import type { StockLineKey } from '@glimmerlane/core/model/guide';
 import type { TrailPack } from '@glimmerlane/core/model/pack';
 import type { Walk } from '@glimmerlane/core/model/walk';
 import { describeGuidance } from '@glimmerlane/core/walk/describeGuidance';
 import { advanceWalk } from '@glimmerlane/core/walk/engine';
 import { createEngineState } from '@glimmerlane/core/walk/engineState';
 import type { WalkEffect, WalkEvent } from '@glimmerlane/core/walk/engineState';
+import { isBetweenTurns } from '@glimmerlane/core/walk/guideLines';
 import { isEffectStale } from '@glimmerlane/core/walk/staleness';
 import { applyProgress, isSaveDue } from '@glimmerlane/core/walk/walkRecord';
 import { prepareWalkTrail } from '@glimmerlane/core/walk/walkTrail';
@@ -17,7 +19,7 @@ import { updateWalk } from './walkThunks';
 export interface WalkSession {
   walkId: string;
   handleEvent(event: WalkEvent): void;
-  greet(): void;
+  sayStockLine(key: StockLineKey): void;
   /** Saves what is unsaved. Later events are ignored. */
   end(): void;
 }
@@ -35,6 +37,7 @@ export function createWalkSession(
   let savedAtMs = Date.now();
   let state = createEngineState(trail, walk, savedAtMs);
   let savedProgress = state.progress;
+  let isReminderStale: (() => boolean) | null = null;
 
   function saveProgress(): void {
     const { progress, fix } = state;
@@ -53,25 +56,36 @@ export function createWalkSession(
     );
   }
 
-  function speak(effects: WalkEffect[]): void {
+  /** Once true it stays true, so that an old line is not revived by coming back this way. */
+  function createStalenessCheck(effect: WalkEffect): () => boolean {
     const emittedState = state;
+    let isStale = false;
+    return () => (isStale ||= isEffectStale(effect, emittedState, state));
+  }
+
+  function speak(effects: WalkEffect[]): void {
     narrator.announce(walkId, utterances =>
-      effects.flatMap(effect =>
-        utterances.getEffect(effect).map(utterance => ({
-          ...utterance,
-          isStale: () => isEffectStale(effect, emittedState, state),
-        })),
-      ),
+      effects.flatMap(effect => {
+        const isStale = createStalenessCheck(effect);
+        return utterances.getEffect(effect).map(utterance => ({ ...utterance, isStale }));
+      }),
     );
+    if (isBetweenTurns(trail, state)) narrator.clearStaleCaption();
   }
 
   function alertFamily(effects: WalkEffect[]): void {
-    if (effects.some(({ type }) => type === 'busyRoad')) {
+    const reminder = effects.find(({ type }) => type === 'busyRoad');
+    if (reminder) {
+      isReminderStale = createStalenessCheck(reminder);
       store.dispatch(holdHandsCardToggled(true));
-      services.device.vibrator.vibrate('warning');
-    } else if (effects.some(({ type }) => type === 'stop')) {
-      services.device.vibrator.vibrate('arrival');
+    } else if (state.busyZoneIds.length === 0 && isReminderStale?.()) {
+      isReminderStale = null;
+      store.dispatch(holdHandsCardToggled(false));
     }
+
+    if (reminder) services.device.vibrator.vibrate('warning');
+    else if (effects.some(({ type }) => type === 'stop'))
+      services.device.vibrator.vibrate('arrival');
   }
 
   return {
@@ -88,8 +102,7 @@ export function createWalkSession(
       // Last, because saving the final tick ends this session.
       if (isSaveDue(savedProgress, state.progress)) saveProgress();
     },
-    greet: () =>
-      speak([{ type: 'stockLine', key: walk.progressM === null ? 'greeting' : 'welcomeBack' }]),
+    sayStockLine: key => speak([{ type: 'stockLine', key }]),
     end() {
       state = advanceWalk(trail, state, { type: 'leave' }).state;
       saveProgress();
