@@ -27,8 +27,8 @@ CREATE TABLE map_features (
 
 CREATE INDEX map_features_geometry ON map_features USING gist (geometry);
 -- Low-zoom tiles cover many buildings and draw none of them.
-CREATE INDEX map_features_regional ON map_features USING gist (geometry) WHERE min_zoom <= 12;
-CREATE INDEX map_features_local ON map_features USING gist (geometry) WHERE min_zoom <= 14;
+CREATE INDEX map_features_regional ON map_features USING gist (geometry) WHERE min_zoom <= 11;
+CREATE INDEX map_features_local ON map_features USING gist (geometry) WHERE min_zoom <= 13;
 CREATE INDEX map_features_streets ON map_features USING gist (geometry)
   WHERE street_ways IS NOT NULL;
 CREATE INDEX map_features_places ON map_features USING gist (geometry) WHERE layer = 'places';

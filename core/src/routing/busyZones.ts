@@ -5,8 +5,7 @@ import { clamp } from '../geo/plane';
 import type { Polygon } from '../model/geometry';
 import type { BusyZone } from '../model/route';
 import { findBusyRanges } from './roadside';
-import { getNodeAt } from './segmentGeometry';
-import type { StreetGraph } from './streetGraph';
+import type { StreetGraph, StreetSegment } from './streetGraph';
 import { roundPosition } from './tracePath';
 import type { MeasuredStep, TracedPath } from './tracePath';
 
@@ -39,6 +38,12 @@ function findRoadsideStretches(
     .filter(stretch => stretch.endM > stretch.startM);
 }
 
+function isAtMainRoadJunction(segment: StreetSegment, fraction: number): boolean {
+  const nearestNode = fraction < 0.5 ? segment.start : segment.end;
+  const distanceM = Math.min(fraction, 1 - fraction) * segment.lengthM;
+  return nearestNode.mainRoadCount > 0 && distanceM <= HALF_CARRIAGEWAY_WIDTH_M;
+}
+
 /** The width of the main road at each end of the step that is on one. Bridges share no node. */
 function findJunctionStretches(
   { step, startM, endM }: MeasuredStep,
@@ -49,7 +54,7 @@ function findJunctionStretches(
     { fraction: step.fraction, atRouteM: endM, hasCrossing: false },
   ];
   return ends
-    .filter(({ fraction }) => (getNodeAt(step.segment, fraction)?.mainRoadCount ?? 0) > 0)
+    .filter(({ fraction }) => isAtMainRoadJunction(step.segment, fraction))
     .map(({ atRouteM, hasCrossing }) => ({
       startM: Math.max(0, atRouteM - HALF_CARRIAGEWAY_WIDTH_M),
       endM: Math.min(lengthM, atRouteM + HALF_CARRIAGEWAY_WIDTH_M),

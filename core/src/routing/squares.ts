@@ -1,7 +1,7 @@
 import type { Point } from '../geo/projection';
 import { areIntersecting, getSegmentPoint } from './segmentGeometry';
 import { createSegment } from './streetGraph';
-import type { StreetGraph, StreetNode, StreetSegment } from './streetGraph';
+import type { Square, StreetGraph, StreetNode, StreetSegment } from './streetGraph';
 import type { StreetWay } from './streetWay';
 
 /** The even-odd rule, so that a hole such as a fountain counts as outside. */
@@ -20,9 +20,15 @@ function isEntrance({ segments }: StreetNode): boolean {
   return segments.some(segment => segment.way.squareId !== squareId);
 }
 
-function listChords(node: StreetNode, way: StreetWay, outline: StreetSegment[]): StreetSegment[] {
-  return [...new Set(outline.flatMap(edge => [edge.start, edge.end]))]
-    .filter(target => target !== node && isEntrance(target))
+function listEntrances({ outline }: Square): StreetNode[] {
+  return [...new Set(outline.flatMap(edge => [edge.start, edge.end]))].filter(isEntrance);
+}
+
+function listChords(node: StreetNode, way: StreetWay, square: Square): StreetSegment[] {
+  const { outline } = square;
+  square.cachedEntrances ??= listEntrances(square);
+  return square.cachedEntrances
+    .filter(target => target !== node)
     .map(target => createSegment(way, node, target))
     .filter(chord => !outline.some(edge => areIntersecting(chord, edge)))
     .filter(chord => isInsideOutline(getSegmentPoint(chord, 0.5), outline));
@@ -33,7 +39,7 @@ export function findSquareChords(graph: StreetGraph, node: StreetNode): StreetSe
   if (!isEntrance(node)) return [];
   const ways = new Set(node.segments.map(segment => segment.way));
   return [...ways].flatMap(way => {
-    const outline = way.squareId === null ? undefined : graph.squareOutlines.get(way.squareId);
-    return outline === undefined ? [] : listChords(node, way, outline);
+    const square = way.squareId === null ? undefined : graph.squares.get(way.squareId);
+    return square === undefined ? [] : listChords(node, way, square);
   });
 }

@@ -35,6 +35,11 @@ export interface StreetSegment {
   cachedCost: number | null;
 }
 
+export interface Square {
+  outline: StreetSegment[];
+  cachedEntrances: StreetNode[] | null;
+}
+
 /** A search visits a small part of the graph, so it fills the `cached` fields as it needs them. */
 export interface StreetGraph {
   /** The areas within which the graph has every way. */
@@ -43,8 +48,8 @@ export interface StreetGraph {
   nodeCount: number;
   walkableIndex: SegmentIndex;
   mainRoadIndex: SegmentIndex;
-  /** The outline of each square, by `squareId`. */
-  squareOutlines: Map<string, StreetSegment[]>;
+  /** By `squareId`. */
+  squares: Map<string, Square>;
   /** Null if the graph is empty. */
   largestComponent: Component | null;
 }
@@ -116,13 +121,15 @@ function labelComponents(nodes: Iterable<StreetNode>): Component | null {
   return largest;
 }
 
-function groupSquareOutlines(waySegments: StreetSegment[][]): Map<string, StreetSegment[]> {
-  const outlines = new Map<string, StreetSegment[]>();
+function groupSquares(waySegments: StreetSegment[][]): Map<string, Square> {
+  const squares = new Map<string, Square>();
   for (const segments of waySegments) {
     const { squareId } = segments[0].way;
-    if (squareId !== null) outlines.set(squareId, segments.concat(outlines.get(squareId) ?? []));
+    if (squareId === null) continue;
+    const outline = segments.concat(squares.get(squareId)?.outline ?? []);
+    squares.set(squareId, { outline, cachedEntrances: null });
   }
-  return outlines;
+  return squares;
 }
 
 export function buildStreetGraph(ways: StreetWay[], boxes: Bounds[]): StreetGraph {
@@ -155,7 +162,7 @@ export function buildStreetGraph(ways: StreetWay[], boxes: Bounds[]): StreetGrap
     nodeCount,
     walkableIndex: createSegmentIndex(waySegments.filter(([first]) => first.way.isWalkable)),
     mainRoadIndex: createSegmentIndex(waySegments.filter(([first]) => isMainRoad(first))),
-    squareOutlines: groupSquareOutlines(waySegments),
+    squares: groupSquares(waySegments),
     largestComponent: labelComponents(nodesById.values()),
   };
 }

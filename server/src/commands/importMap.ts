@@ -4,6 +4,7 @@ import { migrateDatabase } from '../database/migrate';
 import { createPool } from '../database/pool';
 import { importMap } from '../maps/importMap';
 import type { ImportProgress } from '../maps/importMap';
+import { describeStartupFailure } from '../startupAdvice';
 
 const PROGRESS_STEP_PERCENT = 10;
 
@@ -48,7 +49,7 @@ if (!process.env.DATABASE_URL) {
 
 // npm runs scripts in the project's root, and sets INIT_CWD to where the command was typed.
 const filePath = resolve(process.env.INIT_CWD ?? '.', fileArguments[0]);
-await runImport(process.env.DATABASE_URL, filePath).catch((error: NodeJS.ErrnoException) => {
-  console.error(`Could not import ${fileArguments[0]}: ${error.message || error.code}`);
+await runImport(process.env.DATABASE_URL, filePath).catch(error => {
+  console.error(`Could not import ${fileArguments[0]}: ${describeStartupFailure(error)}`);
   process.exitCode = 1;
 });

@@ -33,12 +33,13 @@ type MapStop = Pick<Stop, 'id' | 'location'>;
  * a trail that spans kilometres; MapLibre treats a missing tile as empty.
  */
 async function buildBasemapFiles(db: Queryable, corridor: Bounds[]): Promise<MapFile[]> {
+  const mapBounds = mergeBoxes(corridor);
   const files: MapFile[] = [];
   let labelText = '';
   for (let zoom: number = PACK_TILE_ZOOM.min; zoom <= PACK_TILE_ZOOM.max; zoom++) {
-    const boxes = zoom < BUILDING_MIN_ZOOM ? [mergeBoxes(corridor)] : corridor;
+    const boxes = zoom < BUILDING_MIN_ZOOM ? [mapBounds] : corridor;
     for (const { z, x, y } of listTiles(boxes, zoom)) {
-      const tile = await renderTile(db, { z, x, y });
+      const tile = await renderTile(db, { z, x, y }, mapBounds);
       const path = PACK_PATHS.tileTemplate.replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
       files.push({ path, content: tile.content });
       labelText += tile.labelText;

@@ -1,3 +1,4 @@
+import { boundsSchema } from '@glimmerlane/core/model/geometry';
 import type { Bounds } from '@glimmerlane/core/model/geometry';
 import type pg from 'pg';
 import { runInTransaction } from '../database/pool';
@@ -34,6 +35,9 @@ async function stageFile(
     declaredBounds = bounds;
     hasRelations ||= elements.some(element => element.type === 'relation');
     onProgress({ phase: 'reading', fraction });
+  }
+  if (declaredBounds !== null && !boundsSchema.safeParse(declaredBounds).success) {
+    throw new MapFileError(`its bounds (${declaredBounds.join(', ')}) are out of range.`);
   }
   await indexStagingTables(client);
   if (!hasRelations && (await isPbfFile(filePath))) await assertNoMissingBlocks(client);

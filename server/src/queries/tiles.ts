@@ -1,3 +1,4 @@
+import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { SERVER_MAP } from '@glimmerlane/core/model/tiles';
 import type { Queryable } from '../database/pool';
 import type { TileCoordinates } from '../maps/tileGrid';
@@ -6,8 +7,9 @@ import type { TileCoordinates } from '../maps/tileGrid';
 const MAX_ZOOM_EXTENT = 4096;
 const LOWER_ZOOM_EXTENT = 2048;
 const BUFFER_SHARE = 1 / 64;
-/** Bounds the work for one tile; features that first appear at higher zooms are dropped first. */
+/** Bounds the work for one tile; buildings are dropped first, then other minor features. */
 const MAX_FEATURE_COUNT = 20_000;
+const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
 export interface VectorTile {
   /** Uncompressed; empty where there is nothing to draw. */
@@ -17,14 +19,19 @@ export interface VectorTile {
 }
 
 /** Features that share a class and a name become one, which shortens tiles and joins labels. */
-export async function renderTile(db: Queryable, { z, x, y }: TileCoordinates): Promise<VectorTile> {
+export async function renderTile(
+  db: Queryable,
+  { z, x, y }: TileCoordinates,
+  buildingBounds = WORLD_BOUNDS,
+): Promise<VectorTile> {
   const extent = z === SERVER_MAP.maxZoom ? MAX_ZOOM_EXTENT : LOWER_ZOOM_EXTENT;
   const { rows } = await db.query<{ content: Buffer; labelText: string | null }>(
     `WITH features AS (
        SELECT id, layer, class, name, geometry FROM map_features
        WHERE min_zoom <= $1::int
          AND geometry && ST_TileEnvelope($1, $2, $3, margin => $4)
-       ORDER BY min_zoom, id
+         AND (layer <> 'buildings' OR geometry && make_mercator_box($7))
+       ORDER BY layer = 'buildings', min_zoom, id
        LIMIT $5
      ), clipped AS MATERIALIZED (
        SELECT id, layer, class, name,
@@ -44,7 +51,7 @@ export async function renderTile(db: Queryable, { z, x, y }: TileCoordinates): P
      ) feature
      GROUP BY layer
      ORDER BY layer`,
-    [z, x, y, BUFFER_SHARE, MAX_FEATURE_COUNT, extent],
+    [z, x, y, BUFFER_SHARE, MAX_FEATURE_COUNT, extent, buildingBounds],
   );
   return {
     content: Buffer.concat(rows.map(row => row.content)),

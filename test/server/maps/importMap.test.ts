@@ -111,15 +111,21 @@ describe('several areas', () => {
     expect(await listNames()).toEqual(['East', 'Middle', 'West']);
   });
 
-  test('a town that is inside a region’s box but not in its extract is kept', async () => {
-    const townStreets = Array.from({ length: 30 }, (_, index): SampleWay => ({
-      id: 100 + index,
-      ...createStreet('Town', [20_000, index], [20_100, index]),
-    }));
-    await importSample({ ways: townStreets });
-    await importSample({ ways: [WEST_STREET], bounds: createBounds(-100, 30_000) });
-    expect(await listNames()).toEqual(['Town', 'West']);
-  });
+  test.each([
+    ['a town just beyond the border', 30, 1000],
+    ['a distant farm', 1, 20_000],
+  ])(
+    '%s is kept when it is in a region’s box but not its extract',
+    async (_description, streetCount, westM) => {
+      const townStreets = Array.from({ length: streetCount }, (_, index): SampleWay => ({
+        id: 100 + index,
+        ...createStreet('Town', [westM, index], [westM + 100, index]),
+      }));
+      await importSample({ ways: townStreets });
+      await importSample({ ways: [WEST_STREET], bounds: createBounds(-100, 30_000) });
+      expect(await listNames()).toEqual(['Town', 'West']);
+    },
+  );
 });
 
 describe('a way with a node that the file omits', () => {

@@ -22,6 +22,7 @@ test.each([
   ['XML without streets', 'map.osm', '<osm version="0.6"/>', 'no streets'],
   ['a latitude that is not a number', 'map.osm', xml.replace(' lat="51.', ' lat="51,'), '"lat"'],
   ['a latitude out of range', 'map.osm', xml.replace(' lat="51', ' lat="95'), 'invalid position'],
+  ['bounds out of range', 'map.osm', xml.replace('maxlat="51', 'maxlat="95'), 'out of range'],
   ['a duplicated element', 'map.osm', xml.replace(/<way.*/, '$&$&'), 'twice'],
   ['a web page named .osm', 'map.osm', html, 'not an OpenStreetMap'],
   ['a web page named .osm.pbf', 'map.osm.pbf', html, 'not an OpenStreetMap'],

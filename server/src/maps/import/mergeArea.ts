@@ -30,8 +30,8 @@ export async function inferBounds(client: pg.PoolClient): Promise<Bounds> {
 
 /**
  * Deletes stored features that have a node within `bounds` but are absent from the file.
- * A region's extract does not fill its box: Wales's box includes Bristol. A grid cell from which
- * most features are absent is taken to be outside the extract, and it and its neighbours are kept.
+ * A region's extract does not fill its box: Wales's box includes Bristol. So only grid cells
+ * near the file's own features are covered, and none next to a cell that is mostly absent from it.
  */
 export async function deleteRemovedFeatures(
   client: pg.PoolClient,
@@ -48,12 +48,18 @@ export async function deleteRemovedFeatures(
        SELECT cell_x, cell_y FROM stored
        GROUP BY cell_x, cell_y
        HAVING sum(is_absent::int) >= $3 AND avg(is_absent::int) >= $4
-     ), kept_cells AS (
-       SELECT cell_x + offset_x AS cell_x, cell_y + offset_y AS cell_y
-       FROM uncovered_cells, generate_series(-1, 1) offset_x, generate_series(-1, 1) offset_y
+     ), file_cells AS (
+       SELECT DISTINCT floor(ST_XMin(geometry) / $2) AS cell_x, floor(ST_YMin(geometry) / $2) AS cell_y
+       FROM import_geometries
+     ), offsets AS (
+       SELECT * FROM generate_series(-1, 1) offset_x, generate_series(-1, 1) offset_y
+     ), covered_cells AS (
+       SELECT cell_x + offset_x, cell_y + offset_y FROM file_cells, offsets
+       EXCEPT
+       SELECT cell_x + offset_x, cell_y + offset_y FROM uncovered_cells, offsets
      )
      DELETE FROM map_features WHERE id IN (
-       SELECT id FROM stored WHERE is_absent AND (cell_x, cell_y) NOT IN (TABLE kept_cells)
+       SELECT id FROM stored WHERE is_absent AND (cell_x, cell_y) IN (TABLE covered_cells)
      )`,
     [bounds, COVERAGE_CELL_SIZE, UNCOVERED_CELL_MIN_ABSENT_COUNT, UNCOVERED_CELL_MIN_ABSENT_SHARE],
   );
@@ -66,7 +72,7 @@ export async function upsertFeatures(client: pg.PoolClient): Promise<number> {
     `INSERT INTO map_features
        (id, layer, min_zoom, class, name, search_name, address_street, street_ways, geometry)
      SELECT id, layer,
-            CASE WHEN shape = 'area'
+            CASE WHEN layer IN ('greens', 'water')
               THEN greatest(min_zoom, least($2, ceil(ln($1 / sqrt(ST_Area(geometry) + 1)) / ln(2))))
               ELSE min_zoom
             END,

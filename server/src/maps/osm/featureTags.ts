@@ -14,13 +14,13 @@ export interface FeatureStyle {
   shape: 'point' | 'line' | 'area';
   layer: string;
   class: string | null;
-  /** For an area this is a lower limit: the import delays small areas to higher zooms. */
+  /** The import raises this for small greens and ponds. */
   minZoom: number;
 }
 
 type StyleRule = [key: string, values: string[], style: FeatureStyle];
 
-export const BUILDING_MIN_ZOOM = 15;
+export const BUILDING_MIN_ZOOM = 14;
 
 function createRoadStyle(roadClass: RoadClass, minZoom: number): FeatureStyle {
   return { shape: 'line', layer: TILE_LAYERS.roads, class: roadClass, minZoom };
