@@ -14,7 +14,7 @@ export type EncodedWay = [
 ];
 
 // Stored data depends on these values: append to the lists, and never reorder them.
-const WAY_KINDS: WayKind[] = [
+export const WAY_KINDS: WayKind[] = [
   'mainRoad',
   'street',
   'service',
@@ -25,7 +25,7 @@ const WAY_KINDS: WayKind[] = [
   'steps',
   'square',
 ];
-const NODE_KINDS: NodeKind[] = ['plain', 'blocked', 'stile', 'markedCrossing'];
+export const NODE_KINDS: NodeKind[] = ['plain', 'blocked', 'stile', 'markedCrossing'];
 const FLAG_BITS = {
   isWalkable: 1,
   isBridge: 2,

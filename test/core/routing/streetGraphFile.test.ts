@@ -1,7 +1,7 @@
 import { findDetour } from '@glimmerlane/core/routing/findDetour';
 import { parseStreetGraph } from '@glimmerlane/core/routing/streetGraphFile';
 import type { StreetWay } from '@glimmerlane/core/routing/streetWay';
-import { decodeWay, encodeWay } from '@glimmerlane/core/routing/wayEncoding';
+import { decodeWay, encodeWay, NODE_KINDS, WAY_KINDS } from '@glimmerlane/core/routing/wayEncoding';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sampleProjection } from '../../support/samplePack';
@@ -27,17 +27,7 @@ test('any way survives encoding', () => {
   const createDegrees = (limit: number) =>
     fc.integer({ min: -limit * 1e7, max: limit * 1e7 }).map(units => units / 1e7);
   const wayArbitrary: fc.Arbitrary<StreetWay> = fc.record({
-    kind: fc.constantFrom(
-      'mainRoad',
-      'street',
-      'service',
-      'driveway',
-      'footpath',
-      'pavement',
-      'crossing',
-      'steps',
-      'square',
-    ),
+    kind: fc.constantFrom(...WAY_KINDS),
     name: fc.option(fc.string()),
     squareId: fc.option(fc.string()),
     isWalkable: fc.boolean(),
@@ -53,7 +43,7 @@ test('any way survives encoding', () => {
       fc.record({
         id: fc.maxSafeNat(),
         position: fc.tuple(createDegrees(180), createDegrees(90)),
-        kind: fc.constantFrom('plain', 'blocked', 'stile', 'markedCrossing'),
+        kind: fc.constantFrom(...NODE_KINDS),
       }),
     ),
   });
