@@ -30,8 +30,12 @@ module.exports = {
     '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./mobile/babel.config.js') }],
   },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
-  // axios's React Native build needs XMLHttpRequest, which Node lacks.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // Metro uses this library's source, and its CommonJS build breaks its worklets.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    // axios's React Native build needs XMLHttpRequest, which Node lacks.
+    '^axios$': require.resolve('axios'),
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setup.ts'],
   testTimeout: 60_000,

@@ -20,8 +20,8 @@
       * {
         scrollbar-width: none;
       }
-      /* Stands in for the system's text size, which does not enlarge icons. */
-      .large-text [dir='auto']:not([style*='MaterialDesignIcons']) {
+      /* Stands in for the system's text size, which does not enlarge icons, tabs or pictures. */
+      .large-text [dir='auto']:not([style*='MaterialDesignIcons'], [role='tab'] *, [role='img'] *) {
         zoom: 1.35;
       }
     </style>

@@ -104,7 +104,7 @@ test('8. Busy road', async ({ phone }) => {
 test('12. Permission denied', async ({ phone }) => {
   await phone.setConditions({ isLocationAllowed: false });
   const { pack } = await startWalk(phone, STORY_TRAIL.id);
-  await phone.waitForText('No location. Tick stops by hand.');
+  await phone.waitForText('No location: tick by hand');
 
   await phone.tapButton('We’re here');
   await continueFromStop(phone, pack.stops[0]);

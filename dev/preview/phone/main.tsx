@@ -29,7 +29,10 @@ window.runtime = createRuntime(standInDevice, {
 
 window.parent.postMessage(PHONE_READY_MESSAGE);
 
-createRoot(document.getElementById('root') as HTMLElement).render(
+// Errors that the app's boundary catches are reported too, so that tests fail on them.
+createRoot(document.getElementById('root') as HTMLElement, {
+  onCaughtError: error => reportError(error),
+}).render(
   <SimulatedSafeArea>
     <App runtime={window.runtime} />
   </SimulatedSafeArea>,

@@ -3,7 +3,7 @@ import type { Guidance } from '@glimmerlane/core/walk/guidance';
 import { t } from 'i18next';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
 import { selectCaption, selectIsSpeaking } from '../../state/walks/guidanceSlice';
 import { formatDistance } from '../../text/format';
@@ -20,6 +20,9 @@ interface GuideCardProps {
   guide: Guide;
   isActive: boolean;
 }
+
+/** On a shorter screen the card shrinks, to leave room for the map. */
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
 
 const COMPASS_POINTS = [
   'north',
@@ -48,14 +51,24 @@ export const GuideCard = memo(function GuideCard({
   guide,
   isActive,
 }: GuideCardProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const spokenCaption = useAppSelector(selectCaption);
   const isSpeaking = useAppSelector(selectIsSpeaking);
   const directLineCaption = useGuidanceValue(walkId, describeDirectLine);
   const caption = directLineCaption ?? spokenCaption ?? t(`walk.idleCaption.${guide}`);
   return (
     <Card isFloating style={styles.card}>
-      <GuidePortrait guide={guide} size={68} mood={isSpeaking ? 'speaking' : 'idle'} />
-      <AppText maxFontSizeMultiplier={1.4} numberOfLines={6} style={layout.fill}>
+      <GuidePortrait
+        guide={guide}
+        size={isCompact ? 48 : 68}
+        mood={isSpeaking ? 'speaking' : 'idle'}
+      />
+      <AppText
+        variant={isCompact ? 'caption' : 'body'}
+        maxFontSizeMultiplier={1.4}
+        numberOfLines={6}
+        style={layout.fill}
+      >
         {isActive ? caption : t('walk.pausedCaption')}
       </AppText>
       {isActive && <TurnIndicator walkId={walkId} />}

@@ -14,7 +14,7 @@ export function HoldHandsCard(): ReactElement {
   const { dismissHoldHandsCard } = useWalkController();
   return (
     <Card isFloating role="alert" aria-live="assertive" style={styles.card}>
-      <HoldHandsArt size={64} />
+      <HoldHandsArt size={56} />
       <View style={layout.fill}>
         <AppText variant="heading" color="white" maxFontSizeMultiplier={1.3}>
           {t('walk.holdHandsTitle')}
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
     padding: spacing.sm,
     backgroundColor: colors.berry,
     borderWidth: 0,

@@ -12,7 +12,6 @@ const STATUS_ICONS = {
   lost: 'crosshairs-off',
   offRoute: 'map-marker-alert',
   wrongWay: 'arrow-u-down-right',
-  paused: 'pause',
   manual: 'gesture-tap',
 } satisfies Record<string, IconName>;
 
@@ -20,8 +19,7 @@ function findStatus(
   walk: Walk,
   { gpsStatus, routeStatus }: Guidance,
 ): keyof typeof STATUS_ICONS | null {
-  if (walk.state === 'finished') return null;
-  if (walk.state !== 'active') return 'paused';
+  if (walk.state !== 'active') return null;
   if (walk.manualMode) return 'manual';
   if (gpsStatus !== 'good') return gpsStatus;
   return routeStatus === 'onRoute' ? null : routeStatus;

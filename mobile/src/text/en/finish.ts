@@ -14,7 +14,7 @@ export const finish = {
     word_incomplete: 'There are still letters to find. Collect them all to claim your treat.',
     wrong_guess: 'That’s not quite the magic word. Have another go!',
   },
-  wordComplete: 'We found the magic word!',
+  wordComplete: 'Word complete!',
   code: 'Treat code',
   codeLabel: 'Treat code {{characters}}',
   codePending:

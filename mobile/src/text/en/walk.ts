@@ -28,15 +28,14 @@ export const walk = {
     santa: 'Follow the twinkling lights, my friends.',
     elf: 'Quick, follow the twinkly lights!',
   },
-  pausedCaption: 'Your walk is saved. Carry on tonight, or another night.',
+  pausedCaption: 'Paused, with location off. Carry on tonight, or another night.',
   status: {
     searching: 'Finding you…',
     weak: 'Weak GPS',
-    lost: 'No GPS. You can tick stops by hand.',
+    lost: 'No GPS: tick by hand',
     offRoute: 'Off the trail',
     wrongWay: 'Wrong way',
-    paused: 'Paused. Location is off.',
-    manual: 'No location. Tick stops by hand.',
+    manual: 'No location: tick by hand',
   },
   turn: {
     straight: 'Straight on in {{distance}}',
@@ -87,7 +86,7 @@ export const walk = {
   playDirections: 'Play the directions',
   noDirections: 'Follow the lights on the map, then tap “We’re here”.',
   holdHandsTitle: 'Hold hands',
-  holdHandsMessage: 'There is a busy road here. Keep little ones close.',
+  holdHandsMessage: 'Busy road. Keep little ones close.',
   holdHandsDismiss: 'We’re holding hands',
   missingTitle: 'This walk is not on your phone',
   missingMessage:
