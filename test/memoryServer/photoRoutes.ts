@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import { photoListQuerySchema, reviewInputSchema } from '@glimmerlane/core/model/photo';
 import type { Photo, PhotoInput } from '@glimmerlane/core/model/photo';
@@ -11,7 +12,7 @@ import {
 } from '@glimmerlane/core/rules/moderation';
 import { parseInput } from '@glimmerlane/core/rules/parseInput';
 import { createRefusal } from '@glimmerlane/core/rules/refusals';
-import { readPhotoUpload } from '@glimmerlane/server/middleware/photoUpload';
+import { receivePhotoUpload } from '@glimmerlane/server/middleware/photoUpload';
 import { Router } from 'express';
 import { listPublishedStops } from './memoryState';
 import type { MemoryState } from './memoryState';
@@ -43,9 +44,8 @@ export function createPhotoRouter(state: MemoryState) {
     return { ...record, trail: state.trails.get(record.photo.trailId) };
   }
 
-  router.post('/photos', async (request, response) => {
-    const { id: userId } = state.requireUser(request);
-    const { input, image } = await readPhotoUpload(request, response);
+  async function submitPhoto(userId: string, input: PhotoInput, imagePath: string) {
+    const image = await readFile(imagePath);
     if (!state.photos.has(input.id)) {
       const trail = state.trails.get(input.trailId);
       assertCanSubmitPhoto(
@@ -56,7 +56,16 @@ export function createPhotoRouter(state: MemoryState) {
     }
     const record = requirePhoto(input.id);
     assertSameUploader(record.userId, userId);
-    response.json(record.photo);
+    return record.photo;
+  }
+
+  router.post('/photos', async (request, response) => {
+    const user = state.requireUser(request);
+    response.json(
+      await receivePhotoUpload(request, response, (input, imagePath) =>
+        submitPhoto(user.id, input, imagePath),
+      ),
+    );
   });
 
   router.get(['/photos/:id/image', '/photos/:id/thumbnail'], (request, response) => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { RequestError } from '@glimmerlane/core/model/errors';
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import pLimit from 'p-limit';
@@ -56,9 +57,9 @@ async function decodeUpright(upload: Buffer): Promise<{ data: Buffer; info: Outp
 }
 
 /** Both JPEGs are encoded from raw pixels, so none of the upload's metadata can reach them. */
-export function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
+export function encodePhoto(imagePath: string): Promise<EncodedPhoto> {
   return limitConcurrency(async () => {
-    const { data, info } = await decodeUpright(upload);
+    const { data, info } = await decodeUpright(await readFile(imagePath));
     const { width, height, channels } = info;
     const raw = { width, height, channels };
     const image = await sharp(data, { raw }).jpeg({ quality: IMAGE_QUALITY }).toBuffer();

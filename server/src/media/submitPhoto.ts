@@ -1,10 +1,10 @@
 import type { Photo, PhotoInput } from '@glimmerlane/core/model/photo';
 import { assertCanSubmitPhoto, assertSameUploader } from '@glimmerlane/core/rules/moderation';
+import { runInTransaction } from '../database/pool';
 import { isPhotoPoint } from '../queries/packs';
 import { findPhoto, insertPhoto } from '../queries/photos';
 import { findTrailAccess } from '../queries/trails';
 import type { Services } from '../services';
-import { runInTransaction } from '../database/pool';
 import { encodePhoto } from './encodePhoto';
 import { removePhotoFiles, storePhotoFiles } from './photoFiles';
 
@@ -13,7 +13,7 @@ export async function submitPhoto(
   services: Pick<Services, 'pool' | 'mediaDirectory'>,
   userId: string,
   input: PhotoInput,
-  upload: Buffer,
+  imagePath: string,
 ): Promise<Photo> {
   const { pool, mediaDirectory } = services;
   const existing = await findPhoto(pool, input.id);
@@ -26,7 +26,7 @@ export async function submitPhoto(
     await isPhotoPoint(pool, input.trailId, input.stopId),
   );
 
-  const image = await storePhotoFiles(mediaDirectory, await encodePhoto(upload));
+  const image = await storePhotoFiles(mediaDirectory, await encodePhoto(imagePath));
   let photo: Photo | undefined;
   try {
     // If the connection is lost during COMMIT the row may exist, so `photo` keeps the files.
@@ -37,5 +37,5 @@ export async function submitPhoto(
     if (photo === undefined) await removePhotoFiles(mediaDirectory, image.renderedKey);
   }
   // Without a row, a concurrent upload with the same id won.
-  return photo ?? submitPhoto(services, userId, input, upload);
+  return photo ?? submitPhoto(services, userId, input, imagePath);
 }

@@ -9,7 +9,7 @@ import type { Request } from 'express';
 import { getPhotoFileLocation, PHOTO_VARIANTS, removePhotoFiles } from '../media/photoFiles';
 import { submitPhoto } from '../media/submitPhoto';
 import { findRequestedTrail, findUserId, requireUserId } from '../middleware/authorization';
-import { readPhotoUpload } from '../middleware/photoUpload';
+import { receivePhotoUpload } from '../middleware/photoUpload';
 import {
   deletePhoto,
   findPhoto,
@@ -35,8 +35,10 @@ export function createPhotosRouter(services: Services): Router {
   router.post('/photos', async (request, response) => {
     const userId = await requireUserId(services, request);
     await rateLimiter.consume('upload', request, userId);
-    const { input, image } = await readPhotoUpload(request, response);
-    response.json(await submitPhoto(services, userId, input, image));
+    const photo = await receivePhotoUpload(request, response, (input, imagePath) =>
+      submitPhoto(services, userId, input, imagePath),
+    );
+    response.json(photo);
   });
 
   for (const variant of PHOTO_VARIANTS) {

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import { PHOTO_PAGE_SIZE } from '@glimmerlane/server/queries/photos';
 import sharp from 'sharp';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createFakeSpeech } from '../../support/fakeSpeech';
 import { watchNewFiles } from '../../support/newFiles';
-import { createSolidImage, uploadSamplePhoto } from '../../support/samplePhoto';
+import { createPhotoForm, createSolidImage, uploadSamplePhoto } from '../../support/samplePhoto';
 import { sendRequest } from '../../support/sendRequest';
 import {
   createDraftInput,
@@ -22,6 +23,8 @@ const server = await startTestServer({ speech: createFakeSpeech() });
 afterAll(server.close);
 
 const { mediaDirectory } = server.settings;
+// Puts the temporary files of uploads where `watchNewFiles` sees them.
+vi.stubEnv('TMPDIR', mediaDirectory);
 const user = await registerUser(server.url);
 const trail = await createPublishedTrail(user);
 const jpeg = await createSolidImage(800, 600).jpeg().toBuffer();
@@ -125,6 +128,22 @@ test.each([
     expect(listNewFiles()).toEqual([]);
   },
 );
+
+test('an upload whose connection drops leaves nothing on disk', async () => {
+  const listNewFiles = watchNewFiles(mediaDirectory);
+  const encodedForm = new Response(createPhotoForm(trail.id));
+  const headers = {
+    ...Object.fromEntries(encodedForm.headers),
+    Authorization: `Bearer ${user.token}`,
+  };
+  const upload = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
+  upload.write(Buffer.from(await encodedForm.arrayBuffer()).subarray(0, -100));
+  await expect.poll(listNewFiles, { timeout: 10_000 }).toHaveLength(1);
+
+  upload.destroy();
+
+  await expect.poll(listNewFiles, { timeout: 10_000 }).toEqual([]);
+});
 
 test('racing uploads of one photo store it once', async () => {
   const id = randomUUID();
