@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import compression from 'compression';
 import express from 'express';
@@ -22,6 +23,12 @@ import { createVotesRouter } from './routes/votes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
+/** The fastest levels: replies are mostly coordinates, which higher ones shrink little more. */
+const COMPRESSION_OPTIONS = {
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApp(
   services: Services,
   { trustProxy }: Pick<Settings, 'trustProxy'>,
@@ -38,7 +45,7 @@ export function createApp(
   // Pack files are most of the traffic, and need neither compression nor a parsed body.
   app.use(createPacksRouter(services));
 
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: LIMITS.maxJsonBytes }));
   app.use(createHealthRouter(services));
   app.use(createListingsRouter(services));

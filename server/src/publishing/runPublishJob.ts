@@ -61,10 +61,10 @@ async function buildLeasedPack(
 /** Makes the pack live, unless an unpublish or a newer publish has superseded the job. */
 async function commitPack(pool: pg.Pool, lease: JobLease, pack: TrailPack): Promise<void> {
   await runInTransaction(pool, async client => {
-    await lockTrail(client, pack.id);
-    if (!(await markJobSucceeded(client, lease))) return;
+    const trail = await lockTrail(client, pack.id);
+    if (!trail || !(await markJobSucceeded(client, lease))) return;
     await insertPack(client, pack);
-    await saveListing(client, pack);
+    await saveListing(client, pack, trail.votingState);
     await markTrailPublished(client, pack.id, pack.packVersion, lease.draft.revision);
   });
 }

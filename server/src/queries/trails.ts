@@ -87,10 +87,15 @@ export async function withdrawTrails(
   await db.query('DELETE FROM publish_jobs WHERE trail_id = ANY($1)', [trailIds]);
 }
 
+/** Must run in a transaction. */
 export async function updateVotingState(
   db: Queryable,
   trailId: string,
   votingState: VotingState,
 ): Promise<void> {
   await db.query('UPDATE trails SET voting_state = $2 WHERE id = $1', [trailId, votingState]);
+  await db.query('UPDATE listings SET summary = summary::jsonb || $2 WHERE trail_id = $1', [
+    trailId,
+    { votingState },
+  ]);
 }

@@ -2,7 +2,7 @@ import { listingQuerySchema, searchQuerySchema } from '@glimmerlane/core/model/t
 import type { Coverage, SearchResults } from '@glimmerlane/core/model/trail';
 import { parseInput } from '@glimmerlane/core/rules/parseInput';
 import { Router } from 'express';
-import { getListingBounds, listTrailsInBounds, searchTrails } from '../queries/listings';
+import { getListingBounds, getTrailListJson, searchTrails } from '../queries/listings';
 import { getMapBounds, searchPlaces } from '../queries/places';
 import type { Services } from '../services';
 
@@ -11,7 +11,7 @@ export function createListingsRouter({ pool }: Services): Router {
 
   router.get('/trails', async (request, response) => {
     const { bbox } = parseInput(listingQuerySchema, request.query);
-    response.json(await listTrailsInBounds(pool, bbox));
+    response.type('json').send(await getTrailListJson(pool, bbox));
   });
 
   router.get('/search', async (request, response) => {

@@ -44,7 +44,7 @@ export function createVotesRouter(services: Services): Router {
   router.post('/trails/:id/voting', async (request, response) => {
     const { trailId } = await requireTrailOwner(services, request);
     const votingState = getVotingStateAfter(parseInput(votingInputSchema, request.body).action);
-    await updateVotingState(pool, trailId, votingState);
+    await runInTransaction(pool, client => updateVotingState(client, trailId, votingState));
     response.json({ votingState, counts: await countVotes(pool, trailId) } satisfies VoteResults);
   });
 

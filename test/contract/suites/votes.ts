@@ -27,7 +27,11 @@ export function describeVotes({ visitor, walker, organiser }: ContractContext) {
   });
 
   test('walkers see that voting has opened without a republish', async () => {
-    expect((await visitor.getTrail(await createOpenTrail())).votingState).toBe('open');
+    const { id, bounds, votingState } = await visitor.getTrail(await createOpenTrail());
+
+    const { trails } = await visitor.listTrails(bounds);
+    expect(votingState).toBe('open');
+    expect(trails).toContainEqual(expect.objectContaining({ id, votingState }));
   });
 
   test('a second vote replaces the first', async () => {
