@@ -1,5 +1,6 @@
+import { measureDistanceM, toLngLat } from '@glimmerlane/core/geo/projection';
 import { splitLetters } from '@glimmerlane/core/rules/magicWord';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -13,6 +14,8 @@ export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>):
   const { t } = useTranslation();
   const { trailId, content } = useDraft();
   const editDraft = useEditDraft();
+  const [movedStopId, setMovedStopId] = useState<string | null>(null);
+  const positions = content.stops.map(stop => toLngLat(stop.location));
   const letters = splitLetters(content.magicWord);
 
   const openStop = useCallback(
@@ -20,8 +23,10 @@ export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>):
     [navigation, trailId],
   );
   const reorderStop = useCallback(
-    (stopId: string, targetIndex: number) =>
-      editDraft({ type: 'reorderStop', stopId, targetIndex }),
+    (stopId: string, targetIndex: number) => {
+      editDraft({ type: 'reorderStop', stopId, targetIndex });
+      setMovedStopId(stopId);
+    },
     [editDraft],
   );
 
@@ -41,6 +46,8 @@ export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>):
             stop={item}
             index={index}
             isLast={index === content.stops.length - 1}
+            wasMoved={item.id === movedStopId}
+            gapM={index === 0 ? null : measureDistanceM(positions[index - 1], positions[index])}
             letter={item.letterIndex === null ? undefined : letters[item.letterIndex]}
             onOpen={openStop}
             onReorder={reorderStop}

@@ -4,6 +4,7 @@ import { Button } from '../components/kit/Button';
 import { Screen } from '../components/kit/Screen';
 import { useDraft } from '../components/organise/draftContext';
 import { formatTrailName } from '../components/organise/formatTrail';
+import { InvalidTextBanner } from '../components/organise/InvalidTextBanner';
 import { BuildMenu } from '../components/organise/overview/BuildMenu';
 import { DraftSummary } from '../components/organise/overview/DraftSummary';
 import { EventMenu } from '../components/organise/overview/EventMenu';
@@ -40,6 +41,7 @@ export function TrailEditorScreen({ navigation }: ScreenProps<'TrailEditor'>): R
     >
       <DraftSummary />
       <SaveProblemBanner />
+      <InvalidTextBanner />
       {isPublished && <EventMenu serverDraft={serverDraft} />}
       <BuildMenu />
       {!isPublished && wasPublished && <EventMenu serverDraft={serverDraft} />}

@@ -1,3 +1,5 @@
+import type { DraftContent } from '@glimmerlane/core/editing/draftContent';
+import { listDifferingFields } from '@glimmerlane/core/editing/draftDifferences';
 import type { ConflictChoice } from '@glimmerlane/core/editing/workingCopy';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import type { ReactElement } from 'react';
@@ -12,24 +14,13 @@ import { Dialog } from '../kit/Dialog';
 import { useDraft } from './draftContext';
 import { formatTrailName } from './formatTrail';
 
-interface VersionSummaryProps {
-  label: string;
-  version: { name: string; stops: unknown[] };
-}
-
-function VersionSummary({ label, version }: VersionSummaryProps): ReactElement {
-  const { t } = useTranslation();
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View>
       <AppText variant="caption" color="quietText">
         {label}
       </AppText>
-      <AppText>
-        {t('organise.sync.versionSummary', {
-          name: formatTrailName(version.name),
-          stops: t('common.stopCount', { count: version.stops.length }),
-        })}
-      </AppText>
+      <AppText>{value}</AppText>
     </View>
   );
 }
@@ -43,6 +34,16 @@ export function ConflictDialog({ serverDraft, onClose }: ConflictDialogProps): R
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { trailId, content } = useDraft();
+  const differences = listDifferingFields(content, serverDraft).map(field =>
+    t(`organise.sync.fields.${field}`),
+  );
+
+  function describeVersion({ name, stops }: DraftContent | TrailDraft): string {
+    return t('organise.sync.versionSummary', {
+      name: formatTrailName(name),
+      stops: t('common.stopCount', { count: stops.length }),
+    });
+  }
 
   function createAction(label: string, choice: ConflictChoice): ButtonProps {
     return {
@@ -67,11 +68,14 @@ export function ConflictDialog({ serverDraft, onClose }: ConflictDialogProps): R
       dismissLabel={t('organise.sync.decideLater')}
       onDismiss={onClose}
     >
-      <VersionSummary label={t('organise.sync.localVersion')} version={content} />
-      <VersionSummary
+      <Fact label={t('organise.sync.localVersion')} value={describeVersion(content)} />
+      <Fact
         label={t('organise.sync.serverVersion', { date: formatDate(serverDraft.updatedAt) })}
-        version={serverDraft}
+        value={describeVersion(serverDraft)}
       />
+      {differences.length > 0 && (
+        <Fact label={t('organise.sync.differences')} value={differences.join(', ')} />
+      )}
     </Dialog>
   );
 }

@@ -26,7 +26,9 @@ export function OwnedTrailCard({ trail, onPress }: OwnedTrailCardProps): ReactEl
         <Row>
           <TrailThumbnail coordinates={trail.routeOutline} />
           <View style={layout.fill}>
-            <AppText variant="heading">{formatTrailName(trail.name)}</AppText>
+            <AppText variant="label" numberOfLines={3}>
+              {formatTrailName(trail.name)}
+            </AppText>
             <AppText variant="caption" color="quietText">
               {formatTrailSize(trail.stopCount, trail.lengthM)}
             </AppText>

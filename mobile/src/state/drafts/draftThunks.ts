@@ -38,7 +38,7 @@ function findSaveBlocker(state: RootState, trailId: string): ApiFailure | null {
     case 'conflict':
       return { code: 'stale_revision', message: t('organise.sync.blockedByConflict') };
     case 'invalid':
-      return { code: 'invalid_input', message: t('organise.sync.blockedByInvalid') };
+      return { code: 'invalid_input', message: t('organise.sync.invalid') };
     case 'signedOut':
       return { code: 'unauthenticated', message: t('organise.sync.blockedBySignIn') };
     default:

@@ -88,7 +88,9 @@ export const draftsSlice = createSlice({
         content: applyEdit(copy.content, edit),
         isDirty: true,
       }));
-      delete state.saveFailures[trailId];
+      const failure = state.saveFailures[trailId];
+      // The edit may have removed the cause of a refusal.
+      if (failure && !isRetryableFailure(failure)) delete state.saveFailures[trailId];
       state.isDebouncing = true;
     },
     debounceEnded(state) {

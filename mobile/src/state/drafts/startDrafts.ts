@@ -4,7 +4,7 @@ import { LOCAL_DRAFT_FORMAT, OWNED_TRAILS_FORMAT, SERVER_DRAFT_FORMAT } from './
 import { debounceEnded, draftEdited, draftsRestored } from './draftsSlice';
 import { watchPublishJobs } from './watchPublishJobs';
 
-export const SAVE_DEBOUNCE_MS = 1_500;
+const SAVE_DEBOUNCE_MS = 1_500;
 
 async function restoreDrafts({ store, services: { persistence } }: StoreContext): Promise<void> {
   await Promise.all([

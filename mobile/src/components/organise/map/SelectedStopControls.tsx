@@ -1,14 +1,13 @@
-import { getStopName } from '@glimmerlane/core/editing/draftContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/stack';
+import { Icon } from '../../kit/Icon';
 import { IconButton } from '../../kit/IconButton';
-import { ListRow } from '../../kit/ListRow';
 import { Row } from '../../kit/Row';
-import { Badge } from '../Badge';
 import { useDraft } from '../draftContext';
 import { RadiusStepper } from '../stops/RadiusStepper';
 import { RemoveStopButton } from '../stops/RemoveStopButton';
+import { StopButton } from '../stops/StopButton';
 import type { DraftStopHandle } from '../stops/useDraftStop';
 import { WidenedRadiusNote } from '../stops/WidenedRadiusNote';
 
@@ -27,10 +26,12 @@ export function SelectedStopControls({
   const { stop, index, snap } = draftStop;
   return (
     <>
-      <ListRow
-        leading={<Badge>{index + 1}</Badge>}
-        title={getStopName(stop, index)}
-        subtitle={t(stop.name === '' ? 'organise.map.addDetails' : 'organise.map.editDetails')}
+      <StopButton
+        stop={stop}
+        index={index}
+        nameLineCount={1}
+        caption={t(stop.name === '' ? 'organise.map.addDetails' : 'organise.map.editDetails')}
+        trailing={<Icon name="chevron-right" color="quietText" />}
         onPress={() => navigation.navigate('EditStop', { trailId, stopId: stop.id })}
       />
       <Row gap="sm" isWrapping>

@@ -10,8 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectIsOnline } from '../../../state/device/deviceSlice';
 import { useAppSelector } from '../../../state/hooks';
 import { spacing } from '../../../theme/theme';
-import { Button } from '../../kit/Button';
-import { Card } from '../../kit/Card';
 import { layout } from '../../kit/layout';
 import { StatusPill } from '../../kit/StatusPill';
 import { EditorMap } from '../../map/EditorMap';
@@ -19,11 +17,9 @@ import type { EditorMapHandle } from '../../map/EditorMap';
 import { useDraft } from '../draftContext';
 import { SaveProblemBanner } from '../SaveProblemBanner';
 import { useRouteGeneration } from '../useRouteGeneration';
+import { MapCard } from './MapCard';
 import { MapToolbar } from './MapToolbar';
-import { RouteButton } from './RouteButton';
-import { RouteSummary } from './RouteSummary';
-import { SelectedStopControls } from './SelectedStopControls';
-import { getAreaBounds } from './useInitialBounds';
+import { getAreaBounds, getStopBounds } from './useInitialBounds';
 import { useStopPlacement } from './useStopPlacement';
 
 interface StopMapProps {
@@ -47,8 +43,9 @@ export function StopMap({
   const mapRef = useRef<EditorMapHandle>(null);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
-  const { selection, isMoving, hint, selectStop, setIsMoving, placeStop } =
-    useStopPlacement(initialStopId);
+  const placement = useStopPlacement(initialStopId);
+  const { selection, isMoving, hint, selectStop, placeStop } = placement;
+  const routeStatus = getRouteStatus(content, serverDraft);
   const routeGeneration = useRouteGeneration(showStop);
   const mapStops = useMemo(() => content.stops.map(toStop), [content.stops]);
 
@@ -63,25 +60,13 @@ export function StopMap({
   }
 
   async function generateRoute(): Promise<void> {
-    if (await routeGeneration.generateRoute()) selectStop(null);
+    if (!(await routeGeneration.generateRoute())) return;
+    selectStop(null);
+    if (routeStatus === 'missing') mapRef.current?.fitBounds(getStopBounds(content.stops));
   }
 
-  function renderControls(): ReactElement {
-    if (isMoving) {
-      return (
-        <Button variant="secondary" label={t('common.cancel')} onPress={() => setIsMoving(false)} />
-      );
-    }
-    return (
-      <>
-        {selection ? (
-          <SelectedStopControls draftStop={selection} onMove={() => setIsMoving(true)} />
-        ) : (
-          <RouteSummary routeGeneration={routeGeneration} />
-        )}
-        <RouteButton isGenerating={routeGeneration.isGenerating} onGenerate={generateRoute} />
-      </>
-    );
+  function toggleStop(stopId: string): void {
+    selectStop(stopId === selection?.stop.id ? null : stopId);
   }
 
   return (
@@ -92,11 +77,11 @@ export function StopMap({
         stops={mapStops}
         selectedStopId={selection?.stop.id ?? null}
         routeGeometry={serverDraft?.routeGeometry ?? null}
-        isRouteStale={getRouteStatus(content, serverDraft) === 'stale'}
+        isRouteStale={routeStatus === 'stale'}
         busyZones={serverDraft?.busyZones ?? NO_BUSY_ZONES}
         padding={{ top: topHeight, bottom: bottomHeight }}
         onMapPress={placeStop}
-        onStopPress={isMoving ? undefined : selectStop}
+        onStopPress={isMoving ? undefined : toggleStop}
       />
       <View style={[layout.overlay, styles.panels]}>
         <View
@@ -112,12 +97,14 @@ export function StopMap({
           <SaveProblemBanner />
         </View>
         <View
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}
+          style={[styles.panel, layout.shrink, { paddingBottom: insets.bottom + spacing.sm }]}
           onLayout={event => setBottomHeight(event.nativeEvent.layout.height)}
         >
-          <Card isFloating style={styles.card}>
-            {renderControls()}
-          </Card>
+          <MapCard
+            placement={placement}
+            routeGeneration={routeGeneration}
+            onGenerate={generateRoute}
+          />
         </View>
       </View>
       {routeGeneration.failureDialog}
@@ -128,5 +115,4 @@ export function StopMap({
 const styles = StyleSheet.create({
   panels: { justifyContent: 'space-between' },
   panel: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
-  card: { gap: spacing.sm, padding: spacing.md },
 });

@@ -26,6 +26,13 @@ export function StopFields(draftStop: DraftStopHandle): ReactElement {
         value={stop.name}
         onChangeText={name => updateStop({ name })}
       />
+      <SwitchRow
+        leading={<Icon name="camera-outline" color="gold" />}
+        title={t('organise.stop.photoPoint')}
+        subtitle={t('organise.stop.photoPointHint')}
+        isOn={stop.isPhotoPoint}
+        onChange={isPhotoPoint => updateStop({ isPhotoPoint })}
+      />
       <DraftTextField
         multiline
         label={t('organise.stop.lookFor')}
@@ -49,15 +56,6 @@ export function StopFields(draftStop: DraftStopHandle): ReactElement {
         value={stop.chapterText}
         onChangeText={chapterText => updateStop({ chapterText })}
       />
-      <Card>
-        <SwitchRow
-          leading={<Icon name="camera-outline" color="gold" />}
-          title={t('organise.stop.photoPoint')}
-          subtitle={t('organise.stop.photoPointHint')}
-          isOn={stop.isPhotoPoint}
-          onChange={isPhotoPoint => updateStop({ isPhotoPoint })}
-        />
-      </Card>
       <Card>
         <RadiusStepper {...draftStop} />
         <AppText variant="caption" color="quietText">

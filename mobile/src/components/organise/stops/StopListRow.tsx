@@ -4,17 +4,21 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatDistance } from '../../../text/format';
 import { colors, spacing } from '../../../theme/theme';
 import { IconButton } from '../../kit/IconButton';
 import { layout } from '../../kit/layout';
-import { ListRow } from '../../kit/ListRow';
 import { Row } from '../../kit/Row';
-import { Badge } from '../Badge';
+import { StopButton } from './StopButton';
 
 interface StopListRowProps {
   stop: EditableStop;
   index: number;
   isLast: boolean;
+  /** Marks the row, because unnamed stops look the same after a swap. */
+  wasMoved: boolean;
+  /** The straight-line distance from the previous stop; null for the first. */
+  gapM: number | null;
   letter: string | undefined;
   onOpen(stopId: string): void;
   onReorder(stopId: string, targetIndex: number): void;
@@ -24,13 +28,18 @@ export const StopListRow = memo(function StopListRow({
   stop,
   index,
   isLast,
+  wasMoved,
+  gapM,
   letter,
   onOpen,
   onReorder,
 }: StopListRowProps): ReactElement {
   const { t } = useTranslation();
   const name = getStopName(stop, index);
-  const features = [
+  const facts = [
+    gapM === null
+      ? t('organise.stopList.start')
+      : t('organise.stopList.gap', { distance: formatDistance(gapM) }),
     letter !== undefined && t('organise.stopList.letter', { letter }),
     stop.isPhotoPoint && t('organise.stop.photoPoint'),
     stop.chapterText.trim() !== '' && t('organise.stopList.chapter'),
@@ -38,11 +47,12 @@ export const StopListRow = memo(function StopListRow({
   return (
     <Row gap="xs" style={styles.row}>
       <View style={layout.fill}>
-        <ListRow
-          leading={<Badge>{index + 1}</Badge>}
-          title={name}
-          subtitle={features.join(' · ') || undefined}
-          trailing={null}
+        <StopButton
+          stop={stop}
+          index={index}
+          nameLineCount={2}
+          caption={facts.join(' · ')}
+          isHighlighted={wasMoved}
           onPress={() => onOpen(stop.id)}
         />
       </View>
