@@ -13,7 +13,7 @@ const COMPOSITION_STYLE_PROPERTIES = [
   ...['display', 'flex-direction', 'flex-shrink', 'align-items', 'justify-content'],
   ...['position', 'top', 'left', 'width', 'height', 'overflow-x', 'overflow-y', 'z-index'],
   ...['background-color', 'background-image', 'background-position', 'background-size'],
-  ...['opacity', 'transform', 'transform-origin'],
+  ...['font-family', 'opacity', 'transform', 'transform-origin'],
 ];
 
 export const browserImageProcessor: ImageProcessor = {
@@ -27,8 +27,13 @@ export const browserImageProcessor: ImageProcessor = {
   },
   async captureView(view) {
     // react-native-web's views are DOM elements.
-    const canvas = await domToCanvas(view as unknown as HTMLElement, {
-      scale: devicePixelRatio,
+    const element = view as unknown as HTMLElement;
+    const { width, height } = element.getBoundingClientRect();
+    const canvas = await domToCanvas(element, {
+      // Unlike the `scale` option, `zoom` lays the copy out in physical pixels, as a phone does.
+      width: Math.round(width * devicePixelRatio),
+      height: Math.round(height * devicePixelRatio),
+      style: { zoom: String(devicePixelRatio), width: `${width}px`, height: `${height}px` },
       includeStyleProperties: COMPOSITION_STYLE_PROPERTIES,
       font: { cssText: FONT_CSS },
     });

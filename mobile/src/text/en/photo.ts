@@ -126,7 +126,7 @@ export const photo = {
     approve: 'Approve',
     reject: 'Reject',
     reason: 'Reason (optional)',
-    reasonPlaceholder: 'If you reject it, tell the family why',
+    reasonPlaceholder: 'Tell the family why not',
     refresh: 'Look for new photos',
     emptyTitle: 'All checked',
     emptyMessage: 'New photos wait here, and nobody else sees them until you approve them.',

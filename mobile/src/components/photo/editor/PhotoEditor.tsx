@@ -9,7 +9,6 @@ import { submitPhoto } from '../../../state/photos/submitPhoto';
 import { spacing } from '../../../theme/theme';
 import { Banner } from '../../kit/Banner';
 import { Button } from '../../kit/Button';
-import { IconButton } from '../../kit/IconButton';
 import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { Screen } from '../../kit/Screen';
@@ -54,12 +53,12 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
         label={t('photo.save')}
         accessibilityLabel={t('photo.saveToPhone')}
         isDisabled={isExporting}
-        onPress={() => saveToPhone(photo)}
+        onPress={() => void saveToPhone(photo)}
       />
       <Button
         label={t('photo.editor.submit')}
         isDisabled={isExporting}
-        onPress={async () => setPathToConfirm(await exportPhoto(photo))}
+        onPress={() => void exportPhoto(photo).then(setPathToConfirm)}
         style={styles.submit}
       />
     </Row>

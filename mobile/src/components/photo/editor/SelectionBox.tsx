@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     borderColor: colors.text,
     borderRadius: radii.field,
-    borderWidth: 1.5,
+    borderWidth: 2,
   },
   handle: {
     ...floatingShadow,

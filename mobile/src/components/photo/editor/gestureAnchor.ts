@@ -48,7 +48,9 @@ function getMidpoint([first, second]: Point[]): Point {
 /** Scales and rotates `sticker` as the segment `start` is scaled and rotated to become `end`. */
 function followSegment(sticker: PlacedSticker, start: Point[], end: Point[]): PlacedSticker {
   'worklet';
-  const ratio = measureDistance(end[0], end[1]) / Math.max(1, measureDistance(start[0], start[1]));
+  // Two pointers can coincide.
+  const ratio =
+    Math.max(1, measureDistance(end[0], end[1])) / Math.max(1, measureDistance(start[0], start[1]));
   const turnDeg = measureAngleDeg(end[0], end[1]) - measureAngleDeg(start[0], start[1]);
   return constrainSticker({
     ...sticker,

@@ -38,7 +38,7 @@ export function SubmittedPhoto({ photo }: SubmittedPhotoProps): ReactElement {
           variant="secondary"
           label={t('photo.saveToPhone')}
           isLoading={exporter !== null}
-          onPress={() => saveToPhone(photo)}
+          onPress={() => void saveToPhone(photo)}
         />
       )}
       <Button label={t('common.done')} onPress={navigation.goBack} style={styles.done} />

@@ -117,7 +117,7 @@ export const antlers = (
     <Mirrored>
       <Stroke
         d="M45 84C42 62 24 52 22 14M36 62Q16 62 8 46M30 50Q46 42 46 26M24 34Q12 32 9 22"
-        color={palette.brown}
+        color={palette.ginger}
         width={9}
       />
       <Stroke
@@ -125,7 +125,7 @@ export const antlers = (
         color={palette.tan}
         width={3}
       />
-      <Path d="M34 92C30 76 16 70 3 73C4 90 18 99 34 92Z" fill={palette.ginger} />
+      <Path d="M34 92C30 76 16 70 3 73C4 90 18 99 34 92Z" fill={palette.brown} />
       <Path d="M29 89C25 81 18 78 11 78C14 86 20 90 29 89Z" fill={palette.pink} />
     </Mirrored>
     <Stroke d="M25 110C28 74 92 74 95 110" color={palette.red} width={7} />
