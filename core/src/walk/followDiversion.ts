@@ -125,11 +125,11 @@ function followDetour(transition: Transition, diversion: Diversion, fix: Fix): v
 /** Leads the family back to the route, or to a stop that the route will not bring them to. */
 export function followDiversion(transition: Transition, fix: Fix): void {
   const { state } = transition;
-  if (state.diversion) {
+  if (state.diversion?.plannedFrom) {
     followDetour(transition, state.diversion, fix);
     if (isLeadingToStop(state.diversion)) endAtStop(transition, state.diversion, fix);
     else endOnRejoining(transition, state.diversion);
-  } else {
+  } else if (!state.diversion) {
     leadToMissedStopAtEnd(transition);
   }
   if (state.diversion && !state.diversion.detour) planDiversion(transition, state.diversion, fix);

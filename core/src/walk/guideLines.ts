@@ -17,14 +17,14 @@ const JOINED_TURN_REACH_M = 20;
 const MAX_DEPARTURE_M = 1;
 /** A family this far before a turn that they have heard has gone back, and will need it again. */
 const REWALK_DISTANCE_M = 35;
-const MIN_SPEAKING_PROBABILITY = 0.75;
+const MIN_SPEAKING_PROBABILITY = 0.6;
 /** Further from the estimate than this, the family may be leaving the route. */
 const MAX_SPEAKING_ERROR: Tolerance = { baseM: 12, sigmaCount: 2.5 };
 
 /** Lines before the returned distance are behind the family. */
 export function getPassedBeforeM(progressM: number): number {
   // Nothing at the very start can be approached, so it stays due over the first metres.
-  return progressM <= ANNOUNCEMENT_DISTANCE_M ? 0 : progressM - PASSED_LINE_M;
+  return progressM <= ANNOUNCEMENT_DISTANCE_M + PASSED_LINE_M ? 0 : progressM - PASSED_LINE_M;
 }
 
 export function listDue<Item extends RouteItem>(sortedItems: Item[], progressM: number): Item[] {

@@ -59,7 +59,13 @@ export function locateOnRoute(transition: Transition, fix: Fix): void {
   }
 
   const { route, grid } = trail;
-  const surroundings = { route, grid, passes, unvisitedStops: state.unvisitedStops };
+  const surroundings = {
+    route,
+    grid,
+    passes,
+    unvisitedStops: state.unvisitedStops,
+    isWrongWay: state.routeStatus === 'wrongWay',
+  };
   state.tracker = state.tracker
     ? updateTracker(surroundings, state.tracker, fix)
     : startTracker(surroundings, fix, getRouteProgressM(state));

@@ -1,11 +1,13 @@
-import { getPointAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { toLatLng } from '@glimmerlane/core/geo/projection';
 import { selectGuidance } from '@glimmerlane/mobile/src/state/walks/walkSelectors';
 import { selectWalk, selectWalks } from '@glimmerlane/mobile/src/state/walks/walksSlice';
 import { basename } from 'node:path/posix';
 import { sampleProjection } from '../../support/samplePack';
+import { samplePath } from '../../support/samplePaths';
 import { installPack } from '../support/installPack';
 import { startRuntime } from '../support/startRuntime';
+
+const STEP_M = 2;
 
 /** Adds to a runtime the means to move the family and to read one walk. */
 export function attachHarness(runtime, walkId) {
@@ -26,13 +28,10 @@ export function attachHarness(runtime, walkId) {
     walkId,
     emitReading,
     endAllClips,
-    /** One reading for each metre. By default every clip ends before the next reading. */
-    walkThrough(points, onReading = endAllClips) {
-      const path = measureLine(points.map(sampleProjection.unproject));
-      for (let distanceM = 0; distanceM <= Math.round(path.lengthM); distanceM++) {
-        emitReading(
-          sampleProjection.project(path.projection.unproject(getPointAt(path, distanceM))),
-        );
+    /** One reading a second. By default every clip ends before the next reading. */
+    walkAlong(path, onReading = endAllClips) {
+      for (const point of samplePath(path, STEP_M)) {
+        emitReading(point);
         onReading();
       }
     },

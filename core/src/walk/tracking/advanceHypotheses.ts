@@ -1,13 +1,13 @@
 import type { Point } from '../../geo/projection';
 import type { GpsNoise } from './gpsNoise';
-import { normaliseHypotheses } from './hypothesis';
+import { normalizeHypotheses } from './hypothesis';
 import type { Direction, Hypothesis } from './hypothesis';
 import type { Step } from './pace';
 import type { RouteCell } from './routeGrid';
 
 /** How often a family halts away from a stop, and sets off again, per second. */
 const HALT_RATE = 0.003;
-const SET_OFF_RATE = 0.03;
+const SET_OFF_RATE = 0.04;
 /** Errors follow a Student's t distribution, so that one odd fix rules nothing out. */
 const DEGREES_OF_FREEDOM = 14;
 
@@ -89,7 +89,7 @@ export function advanceHypotheses(
     }
   }
   return {
-    hypotheses: normaliseHypotheses([...successors.values()]),
+    hypotheses: normalizeHypotheses([...successors.values()]),
     squaredError: totalSquaredError / totalWeight,
   };
 }

@@ -2,7 +2,7 @@ import { clamp } from '../../geo/plane';
 import type { Fix } from '../fix';
 
 /** GPS error is mostly a slow drift, with about this correlation time. */
-const DRIFT_CORRELATION_S = 60;
+const DRIFT_CORRELATION_S = 50;
 export const MIN_JITTER_VARIANCE = 0.15;
 const JITTER_LEARNING_RATE = 0.02;
 /** A squared error of this many times its variance is not explained by drift and jitter. */

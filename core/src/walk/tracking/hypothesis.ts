@@ -1,6 +1,11 @@
+import type { Fix } from '../fix';
+import type { RouteCell } from './routeGrid';
+
 /** Bounds the work for a fix, whatever the route and the signal. */
 const MAX_HYPOTHESIS_COUNT = 100;
 const MIN_WEIGHT = 1e-5;
+/** Keeps a weight from underflowing to zero, since weights are divided by one another. */
+const MIN_LIKELIHOOD = 1e-30;
 const CLUSTER_RADIUS_M = 20;
 
 /** Along the route, or against it. */
@@ -28,8 +33,18 @@ export interface RouteEstimate {
   walkingProbability: number;
 }
 
+/** Walking forward at `atRouteM`, weighted by how likely the drift is that this implies. */
+export function placeHypothesis(grid: RouteCell[], atRouteM: number, fix: Fix): Hypothesis {
+  const { point } = grid[atRouteM];
+  const driftEastM = fix.point[0] - point[0];
+  const driftNorthM = fix.point[1] - point[1];
+  const likelihood = Math.exp(-(driftEastM ** 2 + driftNorthM ** 2) / (2 * fix.driftSigmaM ** 2));
+  const weight = Math.max(likelihood, MIN_LIKELIHOOD);
+  return { atRouteM, direction: 1, weight, standingWeight: 0, driftEastM, driftNorthM };
+}
+
 /** Keeps the most probable hypotheses, heaviest first, with weights that sum to about 1. */
-export function normaliseHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
+export function normalizeHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
   const totalWeight = hypotheses.reduce((sum, { weight }) => sum + weight, 0);
   return hypotheses
     .filter(({ weight }) => weight >= MIN_WEIGHT * totalWeight)

@@ -6,7 +6,7 @@ const MAX_PACE_MPS = 3;
 const PACE_MEMORY_S = 300;
 const SAMPLE_DURATION_S = 12;
 const MIN_SAMPLING_PROBABILITY = 0.6;
-/** The variance of the distance covered in a second: always, and extra until the pace is known. */
+/** The variance gained for each metre walked: always, and extra until the pace is known. */
 const STEP_VARIANCE = 0.25;
 const UNKNOWN_PACE_VARIANCE = 1;
 const STEP_SIGMA_COUNT = 3;
@@ -50,7 +50,7 @@ export function updatePace(pace: Pace, fix: Fix, walkingProbability: number): Pa
 export function listSteps(pace: Pace, elapsedS: number): Step[] {
   const meanM = getSpeedMps(pace) * elapsedS;
   const paceVariance = (UNKNOWN_PACE_VARIANCE * INITIAL_PACE.durationS) / pace.durationS;
-  const sigmaM = Math.sqrt((STEP_VARIANCE + paceVariance) * elapsedS);
+  const sigmaM = Math.sqrt((STEP_VARIANCE + paceVariance) * meanM);
   const minM = Math.max(0, Math.round(meanM - STEP_SIGMA_COUNT * sigmaM));
   const maxM = Math.round(meanM + STEP_SIGMA_COUNT * sigmaM);
   const densities = Array.from({ length: maxM - minM + 1 }, (_, index) =>

@@ -1,5 +1,5 @@
 import type { Fix } from '../fix';
-import { normaliseHypotheses } from './hypothesis';
+import { normalizeHypotheses, placeHypothesis } from './hypothesis';
 import type { Direction, Hypothesis } from './hypothesis';
 import type { Surroundings } from './surroundings';
 
@@ -59,17 +59,14 @@ export function relocate(
   prior: RelocationPrior,
 ): Hypothesis[] {
   const hypotheses = listCandidateDistancesM(surroundings, fix).flatMap(atRouteM => {
-    const [x, y] = surroundings.grid[atRouteM].point;
-    const driftEastM = fix.point[0] - x;
-    const driftNorthM = fix.point[1] - y;
-    const likelihood = Math.exp(-(driftEastM ** 2 + driftNorthM ** 2) / (2 * fix.driftSigmaM ** 2));
+    const placed = placeHypothesis(surroundings.grid, atRouteM, fix);
     const standingOdds = getStandingOdds(surroundings, atRouteM);
     return ([1, -1] as const).map(direction => {
-      const walkingWeight = likelihood * weighDirection(prior, atRouteM, direction);
+      const walkingWeight = placed.weight * weighDirection(prior, atRouteM, direction);
       const standingWeight = walkingWeight * standingOdds;
       const weight = walkingWeight + standingWeight;
-      return { atRouteM, direction, weight, standingWeight, driftEastM, driftNorthM };
+      return { ...placed, direction, weight, standingWeight };
     });
   });
-  return normaliseHypotheses(hypotheses);
+  return normalizeHypotheses(hypotheses);
 }

@@ -11,4 +11,6 @@ export interface Surroundings {
   unvisitedStops: RouteItem[];
   /** Where the route passes the fix, nearest first. Never empty. */
   passes: RoutePass[];
+  /** The family has been told that they are going the wrong way, and has carried on. */
+  isWrongWay: boolean;
 }

@@ -2,6 +2,7 @@ import { getPointAt } from '../../geo/measuredLine';
 import { measurePointDistance } from '../../geo/plane';
 import type { Fix } from '../fix';
 import { advanceHypotheses } from './advanceHypotheses';
+import { listCourseChanges } from './courseChanges';
 import { isOutlier, learnJitterVariance, MIN_JITTER_VARIANCE, modelGpsNoise } from './gpsNoise';
 import { estimateProgress } from './hypothesis';
 import type { Hypothesis, RouteEstimate } from './hypothesis';
@@ -9,7 +10,6 @@ import { getSpeedMps, INITIAL_PACE, listSteps, updatePace } from './pace';
 import type { Pace } from './pace';
 import { relocate } from './relocate';
 import type { Surroundings } from './surroundings';
-import { turnRound } from './turningRound';
 
 /** Progress is saved at least this often, so a restored walk is at most this far ahead of it. */
 export const PROGRESS_SAVE_INTERVAL_M = 30;
@@ -19,7 +19,7 @@ const MIN_PREDICTION_S = 0.6;
 const MAX_PREDICTION_S = 9;
 /** A longer jump is believed at once. */
 const MAX_OUTLIER_M = 35;
-/** The track is lost when another part of the route is nearer to the fix by this many sigmas. */
+/** The track is lost when the estimate is this many sigmas from where the route passes the fix. */
 const LOST_TRACK_SIGMAS = 3.5;
 
 /** A hidden Markov model of the family's distance along the route. See docs/guidance.md. */
@@ -74,7 +74,11 @@ function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix)
 
 function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, fix: Fix): boolean {
   const errorM = measurePointDistance(fix.point, getPointAt(route, estimate.progressM));
-  return errorM - passes[0].offsetM > LOST_TRACK_SIGMAS * fix.driftSigmaM;
+  const toleranceM = LOST_TRACK_SIGMAS * fix.driftSigmaM;
+  const isAbreast = passes.some(
+    ({ atRouteM }) => Math.abs(atRouteM - estimate.progressM) < toleranceM,
+  );
+  return !isAbreast && errorM - passes[0].offsetM > toleranceM;
 }
 
 export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
@@ -84,9 +88,10 @@ export function updateTracker(surroundings: Surroundings, previous: Tracker, fix
   if (elapsedS < MIN_PREDICTION_S) return previous;
 
   const noise = modelGpsNoise(fix, elapsedS, previous.jitterVariance);
+  const changes = listCourseChanges(surroundings, previous.hypotheses[0], previous.fix, elapsedS);
   const { hypotheses, squaredError } = advanceHypotheses(
     surroundings.grid,
-    [...previous.hypotheses, turnRound(surroundings, previous.hypotheses[0], elapsedS)],
+    [...previous.hypotheses, ...changes],
     { point: fix.point, elapsedS, noise, steps: listSteps(previous.pace, elapsedS) },
   );
   const tracker = {

@@ -2,7 +2,7 @@ import { walkSchema } from '@glimmerlane/core/model/walk';
 import { z } from 'zod';
 import type { StoreContext } from '../store';
 import { walkSettingsChanged } from './walkSettingsSlice';
-import { selectWalks, walkSaved, walksRestored } from './walksSlice';
+import { walksRestored } from './walksSlice';
 
 export async function restoreWalks({ store, services }: StoreContext): Promise<void> {
   await Promise.all([
@@ -17,11 +17,4 @@ export async function restoreWalks({ store, services }: StoreContext): Promise<v
       onRestored: settings => store.dispatch(walkSettingsChanged(settings)),
     }),
   ]);
-
-  // Tracking starts only on a tap. `notStarted` remains from a kill during the permission prompt.
-  for (const walk of selectWalks(store.getState())) {
-    if (walk.state === 'active' || walk.state === 'notStarted') {
-      store.dispatch(walkSaved({ ...walk, state: 'paused' }));
-    }
-  }
 }

@@ -1,6 +1,7 @@
 import type { Guide } from '@glimmerlane/core/model/guide';
 import pLimit from 'p-limit';
 import type { StoreContext } from '../store';
+import { deleteWalksWithAccount } from './deleteWalksWithAccount';
 import { holdHandsCardToggled } from './guidanceSlice';
 import { createNarrator } from './narrator';
 import { pauseInBackground } from './pauseInBackground';
@@ -74,6 +75,7 @@ export function createWalkController(context: StoreContext): WalkController {
   const getSession = ownWalkSession(context, narrator);
   ownTracking(context, event => getSession()?.handleEvent(event));
   pauseInBackground(context);
+  deleteWalksWithAccount(context);
   // Each activation awaits a permission prompt, and two at once could leave two walks active.
   const runActivation = pLimit(1);
 

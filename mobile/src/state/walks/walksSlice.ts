@@ -3,7 +3,6 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 import { getPackKey } from '../../storage/packPaths';
 import type { PackReference } from '../../storage/packPaths';
-import { sessionEnded } from '../session/sessionSlice';
 
 /** By walk id. */
 type WalksState = Record<string, Walk>;
@@ -19,21 +18,19 @@ export const walksSlice = createSlice({
   name: 'walks',
   initialState,
   reducers: {
-    walksRestored: (_walks, { payload }: PayloadAction<WalksState>) => payload,
+    walksRestored(walks, { payload }: PayloadAction<WalksState>) {
+      // Tracking starts only on a tap. `notStarted` remains from a kill during the permission prompt.
+      for (const walk of Object.values(payload)) {
+        const wasInterrupted = walk.state === 'active' || walk.state === 'notStarted';
+        walks[walk.id] = wasInterrupted ? { ...walk, state: 'paused' } : walk;
+      }
+    },
     walkSaved(walks, { payload }: PayloadAction<Walk>) {
       walks[payload.id] = payload;
     },
     walkDeleted(walks, { payload }: PayloadAction<{ walkId: string }>) {
       delete walks[payload.walkId];
     },
-  },
-  extraReducers: builder => {
-    builder.addCase(sessionEnded, (walks, { payload }) => {
-      if (payload.reason !== 'accountDeleted') return;
-      for (const walk of Object.values(walks)) {
-        if (walk.userId === payload.userId) walk.userId = null;
-      }
-    });
   },
   selectors: {
     selectWalks: selectWalksNewestFirst,

@@ -1,0 +1,96 @@
+import { measureTurnAngle } from '../../geo/plane';
+import type { Fix } from '../fix';
+import { listBetween } from '../routeOrder';
+import { placeHypothesis } from './hypothesis';
+import type { Hypothesis } from './hypothesis';
+import { getBearingAt } from './routeIndex';
+import type { RoutePass } from './routeIndex';
+import type { Surroundings } from './surroundings';
+
+/** How often a family does each of these, per second. */
+const TURN_BACK_RATE = 0.0002;
+const TURN_FORWARD_RATE = 0.01;
+const EARLY_EXIT_RATE = 0.0005;
+const CORNER_CUT_RATE = 0.001;
+/** How fast "backwards on the way in" gives way to "forwards on the way out", which looks the same. */
+const BACKWARD_EXIT_RATE = 0.2;
+const MIN_CORNER_CUT_M = 10;
+const MAX_CORNER_CUT_M = 40;
+const SAME_PASS_DISTANCE_M = 25;
+const SAME_STREET_OFFSET_M = 3;
+const OPPOSITE_BEARING_DEG = 150;
+
+function isWayOut(
+  { route, unvisitedStops }: Surroundings,
+  wayIn: RoutePass,
+  pass: RoutePass,
+): boolean {
+  if (pass.atRouteM <= wayIn.atRouteM) return false;
+  if (Math.abs(pass.offsetM - wayIn.offsetM) > SAME_STREET_OFFSET_M) return false;
+  if (listBetween(unvisitedStops, wayIn.atRouteM, pass.atRouteM).length > 0) return false;
+  const angleDeg = measureTurnAngle(
+    getBearingAt(route, wayIn.atRouteM),
+    getBearingAt(route, pass.atRouteM),
+  );
+  return Math.abs(angleDeg) > OPPOSITE_BEARING_DEG;
+}
+
+/** Where the route doubles back, if it runs in and out along this street past no unvisited stop. */
+function findDeadEndM(surroundings: Surroundings, progressM: number): number | null {
+  for (const wayIn of surroundings.passes) {
+    if (Math.abs(wayIn.atRouteM - progressM) > SAME_PASS_DISTANCE_M) continue;
+    const wayOut = surroundings.passes.find(pass => isWayOut(surroundings, wayIn, pass));
+    if (wayOut) return (wayIn.atRouteM + wayOut.atRouteM) / 2;
+  }
+  return null;
+}
+
+/** The same point of the street as `likeliest`, on the route's way out of it. */
+function findWayOutM(surroundings: Surroundings, { atRouteM }: Hypothesis): number | null {
+  const deadEndM = findDeadEndM(surroundings, atRouteM);
+  if (deadEndM === null || deadEndM < atRouteM) return null;
+  return Math.min(Math.round(2 * deadEndM - atRouteM), surroundings.grid.length - 1);
+}
+
+function turnRound(surroundings: Surroundings, likeliest: Hypothesis): Hypothesis {
+  const walking = { ...likeliest, standingWeight: 0 };
+  const isForward = likeliest.direction === 1;
+  const wayOutM = surroundings.isWrongWay ? null : findWayOutM(surroundings, likeliest);
+  // Having seen the lights from short of the dead end, they are on the way out, not the wrong way.
+  if (wayOutM !== null) {
+    const weight = isForward ? EARLY_EXIT_RATE : BACKWARD_EXIT_RATE;
+    return { ...walking, atRouteM: wayOutM, direction: 1, weight };
+  }
+  return isForward
+    ? { ...walking, direction: -1, weight: TURN_BACK_RATE }
+    : { ...walking, direction: 1, weight: TURN_FORWARD_RATE };
+}
+
+/** From inside a corner the route passes twice, and the family may skip from one pass to the next. */
+function cutCorner({ grid, passes }: Surroundings, likeliest: Hypothesis, fix: Fix): Hypothesis[] {
+  const currentFit = placeHypothesis(grid, likeliest.atRouteM, fix).weight;
+  return passes
+    .filter(({ atRouteM }) => {
+      const skippedM = atRouteM - likeliest.atRouteM;
+      return (
+        likeliest.direction === 1 && skippedM >= MIN_CORNER_CUT_M && skippedM <= MAX_CORNER_CUT_M
+      );
+    })
+    .map(({ atRouteM }) => {
+      const hypothesis = placeHypothesis(grid, Math.round(atRouteM), fix);
+      const fitShare = hypothesis.weight / (hypothesis.weight + currentFit);
+      return { ...hypothesis, weight: CORNER_CUT_RATE * fitShare };
+    });
+}
+
+/** Faint hypotheses that, at `lastFix`, the family did something other than follow the route. */
+export function listCourseChanges(
+  surroundings: Surroundings,
+  likeliest: Hypothesis,
+  lastFix: Fix,
+  elapsedS: number,
+): Hypothesis[] {
+  return [turnRound(surroundings, likeliest), ...cutCorner(surroundings, likeliest, lastFix)].map(
+    hypothesis => ({ ...hypothesis, weight: hypothesis.weight * elapsedS }),
+  );
+}

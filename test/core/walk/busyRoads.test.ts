@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { createBusyZone } from '../../support/samplePaths';
+import { createTrail, startEngine } from './engineHarness';
+
+const TRAIL = createTrail('0,0 900,0', [800, 900], {
+  busyZones: [createBusyZone(100, 140)],
+  guideLines: [{ id: 'hold-hands', triggerType: 'busyRoad', atRouteM: 100 }],
+});
+
+test('the reminder comes on entering the zone, not 15 m before its line', () => {
+  const engine = startEngine(TRAIL);
+  engine.walkAlong('0,0 99,0');
+  expect(engine.listEffects()).toEqual([]);
+  engine.sendReading([101, 0]);
+  expect(engine.listEffects()).toEqual(['reminder', 'hold-hands']);
+});
+
+test('entering twice within two minutes reminds once', () => {
+  const engine = startEngine(TRAIL);
+  engine.walkAlong('90,0 103,0 97,0');
+  engine.standAt([97, 0], 100);
+  engine.walkAlong('97,0 103,0');
+  expect(engine.listEffects()).toEqual(['reminder', 'hold-hands']);
+});
+
+test('entering again after two minutes reminds with the stock line', () => {
+  const engine = startEngine(TRAIL);
+  engine.walkAlong('90,0 103,0 97,0');
+  engine.standAt([97, 0], 120);
+  engine.walkAlong('97,0 103,0');
+  expect(engine.listEffects()).toEqual(['reminder', 'hold-hands', 'reminder', 'busyRoad']);
+});
+
+test('staying inside a zone does not repeat the reminder', () => {
+  const engine = startEngine(TRAIL);
+  engine.standAt([110, 0], 200);
+  expect(engine.listEffects()).toEqual(['reminder', 'hold-hands']);
+});
