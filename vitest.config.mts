@@ -1,14 +1,15 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
+const WORKER_COUNT = Math.min(availableParallelism(), 4);
 // An acceptance file runs a server and a Chromium that draws its maps in software.
-const CORES_PER_ACCEPTANCE_WORKER = 2;
+const ACCEPTANCE_WORKER_COUNT = Math.ceil(WORKER_COUNT / 2);
 
 export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 180_000,
-    maxWorkers: Math.min(availableParallelism(), 4),
+    maxWorkers: WORKER_COUNT,
     setupFiles: ['test/support/seedProperties.ts'],
     projects: [
       { extends: true, test: { name: 'unit', include: ['test/{core,dev,native}/**/*.test.ts'] } },
@@ -21,7 +22,7 @@ export default defineConfig({
           globalSetup: 'test/acceptance/support/globalSetup.ts',
           testTimeout: 180_000,
           expect: { poll: { timeout: 30_000 } },
-          maxWorkers: availableParallelism() >= 2 * CORES_PER_ACCEPTANCE_WORKER ? 2 : 1,
+          maxWorkers: ACCEPTANCE_WORKER_COUNT,
           sequence: { groupOrder: 1 },
         },
       },

@@ -29,7 +29,7 @@ export async function listUnseededTrails(pool: pg.Pool): Promise<DemoTrail[]> {
   return DEMO_TRAILS.filter((_, index) => !seededFlags[index]);
 }
 
-export async function importVillage(pool: pg.Pool, features: Feature[]): Promise<void> {
+async function importVillage(pool: pg.Pool, features: Feature[]): Promise<void> {
   const directory = await mkdtemp(join(tmpdir(), 'glimmerlane-village-'));
   try {
     const filePath = join(directory, 'hollybridge.osm');

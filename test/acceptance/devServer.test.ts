@@ -1,34 +1,23 @@
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { connectApi } from '@glimmerlane/dev/server/connectApi';
-import {
-  dropDatabase,
-  getDatabaseName,
-  getDatabaseUrl,
-} from '@glimmerlane/dev/server/localDatabase';
 import { STORY_TRAIL } from '@glimmerlane/dev/village/trails/storyTrail';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SAMPLE_TOWN, writeSampleOsmFile } from '../support/sampleStreets';
-import { shareSpeechCache } from '../support/speechCache';
 import { launchChromium } from './support/chromium';
 import { openPhone } from './support/phone';
+import { allocateServerStorage, removeServerStorage } from './support/serverStorage';
 
 const WAIT_OPTIONS = { timeout: 150_000, interval: 50 };
 
-const baseName = getDatabaseName(`test_${randomBytes(6).toString('hex')}`);
-const mediaDirectory = await mkdtemp(join(tmpdir(), 'glimmerlane-dev-'));
-shareSpeechCache(mediaDirectory);
+const storage = await allocateServerStorage();
+const { databaseUrl: baseDatabaseUrl, mediaDirectory } = storage.settings;
 
-afterAll(async () => {
-  await dropDatabase(`${baseName}_dev`);
-  await rm(mediaDirectory, { recursive: true });
-});
+afterAll(() => removeServerStorage({ ...storage, databaseName: `${storage.databaseName}_dev` }));
 
 async function findFreePorts(count: number) {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
@@ -38,7 +27,7 @@ async function findFreePorts(count: number) {
   return ports;
 }
 
-async function spawnDevServer(cliArguments: string[] = [], databaseUrl = getDatabaseUrl(baseName)) {
+async function spawnDevServer(cliArguments: string[] = [], databaseUrl = baseDatabaseUrl) {
   const [PORT, PREVIEW_PORT] = await findFreePorts(2);
   const settings = { PORT, PREVIEW_PORT, DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDirectory };
   const child = spawn(process.execPath, ['--import=tsx', 'dev/server/main.ts', ...cliArguments], {
@@ -104,10 +93,13 @@ describe('after a first run that was killed while seeding', () => {
     expect(phone.pageErrors).toEqual([]);
   });
 
-  test('a later run does not seed again', async () => {
-    expect(await (await startDevServer()).stop()).toBe(0);
+  test('a later run prints only its address, from start to clean exit', async () => {
+    await (await startDevServer()).stop();
 
-    expect((await startDevServer()).getOutput().trim()).toMatch(/^Glimmerlane is ready: \S+$/);
+    const server = await startDevServer();
+
+    expect(await server.stop()).toBe(0);
+    expect(server.getOutput().trim()).toMatch(/^Glimmerlane is ready: \S+$/);
   });
 
   test('packs that are missing from the media directory are rebuilt', async () => {

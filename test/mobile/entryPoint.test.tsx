@@ -23,7 +23,7 @@ test('the entry point renders the app with a runtime that starts on the real ada
   Object.assign(NativeModules, {
     ReactNativeFs: createFakeNativeFileSystem(),
     RNBackgroundActions: EMITTER_METHODS,
-    RNCGeolocation: { setConfiguration() {} },
+    RNCGeolocation: { ...EMITTER_METHODS, setConfiguration() {} },
     RNCNetInfo: {
       ...EMITTER_METHODS,
       configure() {},

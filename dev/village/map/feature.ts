@@ -1,7 +1,7 @@
 import { createProjection } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 
-/** The origin is on open moorland, so the village does not cover a real settlement. */
+/** The origin is in the hills of mid Wales, where an imported town is unlikely to overlap it. */
 export const villageProjection = createProjection([-3.19, 52.28]);
 
 export type Tags = Record<string, string>;
