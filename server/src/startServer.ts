@@ -67,7 +67,7 @@ export async function startServer(
     mediaDirectory,
     tokens: createTokenService(settings.tokenSecret),
     rateLimiter: createRateLimiter(pool, settings.tokenSecret),
-    packCache: createPackCache(pool),
+    packCache: createPackCache(pool, mediaDirectory),
   };
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },

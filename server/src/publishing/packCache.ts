@@ -1,9 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { PackFile, TrailPack } from '@glimmerlane/core/model/pack';
-import { RequestError } from '@glimmerlane/core/model/errors';
+import { createRefusal } from '@glimmerlane/core/rules/refusals';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
+import { getPackFileLocation } from '../packs/packFileStore';
 import { findManifestJson } from '../queries/packs';
 
 export interface CachedPack {
@@ -17,15 +19,15 @@ export interface CachedPack {
 export interface PackCache {
   /** Throws `not_found` if the trail has no such version. */
   getPack(trailId: string, packVersion: number): Promise<CachedPack>;
+  getFileContent(file: PackFile): Promise<Buffer>;
 }
 
-const MAX_CACHED_JSON_BYTES = 16 * 1024 * 1024;
+const MAX_CACHED_JSON_BYTES = 8 * 1024 * 1024;
+const MAX_CACHED_FILE_BYTES = 32 * 1024 * 1024;
 
 async function loadPack(pool: pg.Pool, trailId: string, packVersion: number): Promise<CachedPack> {
   const text = await findManifestJson(pool, trailId, packVersion);
-  if (text === undefined) {
-    throw new RequestError('not_found', 'We couldn’t find that version of the trail.');
-  }
+  if (text === undefined) throw createRefusal('packNotFound');
   const manifest: TrailPack = JSON.parse(text);
   return {
     manifest,
@@ -35,16 +37,24 @@ async function loadPack(pool: pg.Pool, trailId: string, packVersion: number): Pr
   };
 }
 
-export function createPackCache(pool: pg.Pool): PackCache {
-  const cache = new LRUCache<string, CachedPack, { trailId: string; packVersion: number }>({
+export function createPackCache(pool: pg.Pool, mediaDirectory: string): PackCache {
+  const packs = new LRUCache<string, CachedPack, { trailId: string; packVersion: number }>({
     maxSize: MAX_CACHED_JSON_BYTES,
     sizeCalculation: pack => pack.json.length,
     ignoreFetchAbort: true,
     fetchMethod: (_key, _stalePack, { context }) =>
       loadPack(pool, context.trailId, context.packVersion),
   });
+  const filesByHash = new LRUCache<string, Buffer>({
+    maxSize: MAX_CACHED_FILE_BYTES,
+    // A tile can be empty, and sizes must be positive.
+    sizeCalculation: content => content.length + 1,
+    ignoreFetchAbort: true,
+    fetchMethod: sha256 => readFile(getPackFileLocation(mediaDirectory, sha256)),
+  });
   return {
     getPack: (trailId, packVersion) =>
-      cache.forceFetch(`${trailId}/${packVersion}`, { context: { trailId, packVersion } }),
+      packs.forceFetch(`${trailId}/${packVersion}`, { context: { trailId, packVersion } }),
+    getFileContent: file => filesByHash.forceFetch(file.sha256),
   };
 }
