@@ -27,3 +27,8 @@ export function isTransientDatabaseError(error: unknown): boolean {
   const { code = '', message } = describeError(error);
   return TRANSIENT_DATABASE_CODE.test(code) || TRANSIENT_DATABASE_MESSAGE.test(message);
 }
+
+/** True if a write failed because its account was deleted while the request was in progress. */
+export function isDeletedUserError(error: unknown): boolean {
+  return /_(user|owner)_id_fkey$/.test((error as { constraint?: string } | null)?.constraint ?? '');
+}

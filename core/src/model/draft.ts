@@ -28,7 +28,14 @@ export const draftInputSchema = z.object({
     .refine(stops => areUnique(stops.map(stop => stop.id)), 'Each stop needs its own id')
     .refine(stops => areUnique(stops.map(stop => stop.order)), 'Each stop needs its own order'),
   centre: latLngSchema.nullish(),
-  guideLines: z.array(guideLineSchema).max(LIMITS.maxGuideLineCount).optional(),
+  guideLines: z
+    .array(guideLineSchema)
+    .max(LIMITS.maxGuideLineCount)
+    .refine(
+      lines => areUnique(lines.map(line => `${line.guide}/${line.id}`)),
+      'Each of a guide’s lines needs its own id',
+    )
+    .optional(),
   baseRevision: z.int().min(0).optional(),
 });
 export type DraftInput = z.infer<typeof draftInputSchema>;

@@ -1,4 +1,3 @@
-import isDeepEqual from 'fast-deep-equal';
 import { mergeGuideLines } from '../directions/mergeGuideLines';
 import { writeGuideLines } from '../directions/writeGuideLines';
 import { toLatLng } from '../geo/projection';
@@ -6,6 +5,7 @@ import type { DraftInput, StopSnap, TrailDraft } from '../model/draft';
 import type { GuideLine } from '../model/guide';
 import type { Stop } from '../model/stop';
 import type { PlannedRoute } from '../routing/plannedRoute';
+import { refreshGuideLines } from './refreshGuideLines';
 import { createRefusal } from './refusals';
 import { isRouteStale } from './routeStaleness';
 import { computeReachingRadiusM, measureStopSnaps } from './stopReach';
@@ -71,13 +71,14 @@ function fitToPlan(
     stopSnaps.push({ ...snap, widenedFromRadiusM: radiusM > chosenRadiusM ? chosenRadiusM : null });
   }
 
-  const previousGenerated = previous.route?.generatedGuideLines ?? [];
   const nextGenerated = writeGuideLines(plan, stops);
-  const isUnchanged =
-    plan === previous.route?.plan && isDeepEqual(previousGenerated, nextGenerated);
-  const guideLines = isUnchanged
-    ? document.guideLines
-    : mergeGuideLines({ previousGenerated, current: document.guideLines, nextGenerated });
+  const versions = {
+    previousGenerated: previous.route?.generatedGuideLines ?? [],
+    current: document.guideLines,
+    nextGenerated,
+  };
+  const guideLines =
+    plan === previous.route?.plan ? refreshGuideLines(versions) : mergeGuideLines(versions);
   return {
     ...document,
     stops,

@@ -1,8 +1,14 @@
 import { ERROR_STATUSES, RequestError } from '@glimmerlane/core/model/errors';
 import type { ErrorBody } from '@glimmerlane/core/model/errors';
+import { createRefusal } from '@glimmerlane/core/rules/refusals';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { describeError, isDiskFullError, isTransientDatabaseError } from '../describeError';
+import {
+  describeError,
+  isDeletedUserError,
+  isDiskFullError,
+  isTransientDatabaseError,
+} from '../describeError';
 import { RateLimitError } from './rateLimiter';
 
 export function refuseUnknownRoute(): never {
@@ -20,6 +26,7 @@ function toErrorBody(error: unknown): ErrorBody {
   if (status === 404) return { code: 'not_found', message: 'That file is missing.' };
   if (status < 500) return { code: 'invalid_input', message: 'We couldn’t read that request.' };
 
+  if (isDeletedUserError(error)) return createRefusal('signedOut').body;
   if (isDiskFullError(error)) {
     return {
       code: 'unavailable',

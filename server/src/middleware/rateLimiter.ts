@@ -20,7 +20,7 @@ export const RATE_LIMITS = {
   resetAttempt: { windowS: 3600, perSubject: 25, perAddress: 1500 },
   routing: { windowS: 60, perSubject: 150, perAddress: 1500 },
   speech: { windowS: 60, perSubject: 60, perAddress: 600 },
-  publish: { windowS: 600, perSubject: 150, perAddress: 1500 },
+  publish: { windowS: 600, perSubject: 300, perAddress: 1500 },
   poster: { windowS: 60, perSubject: 30, perAddress: 300 },
   upload: { windowS: 600, perSubject: 200, perAddress: 5000 },
   claim: { windowS: 600, perSubject: 200, perAddress: 10_000 },

@@ -94,6 +94,16 @@ describe('guide lines', () => {
     expect(listSecondStopLines(editedDocument)).not.toEqual(listSecondStopLines(document));
   });
 
+  test('a rename keeps an added line and does not restore a removed one', () => {
+    const document = createRoutedDocument();
+    const [removedLine, ...otherLines] = document.guideLines;
+    document.guideLines = [...otherLines, { ...removedLine, id: 'added' }];
+
+    const { guideLines } = editSecondStop(document, { name: 'Rose Cottage' });
+
+    expect(guideLines.map(line => line.id)).toEqual(document.guideLines.map(line => line.id));
+  });
+
   test('an edit survives a new route', () => {
     const document = createRoutedDocument();
     listSecondStopLines(document)[0].text = 'Here we are!';

@@ -26,7 +26,9 @@ function simulateFullDisk(allowedWriteCount = 0) {
   let writeCount = 0;
   return vi.spyOn(fs, 'write').mockImplementation((...parameters) => {
     if (writeCount++ < allowedWriteCount) return write(...parameters);
-    parameters.at(-1)(Object.assign(new Error('no space left on device'), { code: 'ENOSPC' }));
+    parameters.at(-1)(
+      Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'write' }),
+    );
   });
 }
 
@@ -38,16 +40,19 @@ function cutDatabaseConnections() {
   );
 }
 
-test('an upload that fills the disk is refused as temporary and leaves nothing', async () => {
-  const trail = await createPublishedTrail(user);
-  const listNewFiles = watchNewFiles(server.settings.mediaDirectory);
-  simulateFullDisk(1);
+test.each([0, 1, 2])(
+  'an upload that fills the disk after %i writes leaves nothing',
+  async writeCount => {
+    const trail = await createPublishedTrail(user);
+    const listNewFiles = watchNewFiles(server.settings.mediaDirectory);
+    simulateFullDisk(writeCount);
 
-  await expectRefusal(uploadSamplePhoto(user, trail.id), 'unavailable', 'storage space');
+    await expectRefusal(uploadSamplePhoto(user, trail.id), 'unavailable', 'storage space');
 
-  expect(listNewFiles()).toEqual([]);
-  expect((await user.listOwnPhotos()).photos).toEqual([]);
-});
+    expect(listNewFiles()).toEqual([]);
+    expect((await user.listOwnPhotos()).photos).toEqual([]);
+  },
+);
 
 test('a publish on a full disk reports it and succeeds once there is space', async () => {
   const draft = await createPublishedTrail(user);
@@ -62,6 +67,21 @@ test('a publish on a full disk reports it and succeeds once there is space', asy
 
   fullDisk.mockRestore();
   expect((await publishAndWait(user, draft.id)).packVersion).toBe(2);
+});
+
+test('deleting an account during its uploads leaves no files and no server error', async () => {
+  const trail = await createPublishedTrail(user);
+  const uploader = await registerUser(server.url);
+  const listNewFiles = watchNewFiles(server.settings.mediaDirectory);
+  const uploads = Array.from({ length: 20 }, () =>
+    uploadSamplePhoto(uploader, trail.id).catch(error => toApiFailure(error).code),
+  );
+  await Promise.race(uploads);
+
+  await uploader.deleteAccount();
+
+  expect(await Promise.all(uploads)).not.toContain('internal');
+  expect(listNewFiles()).toEqual([]);
 });
 
 test('cutting the database connections under load loses and doubles no claim', async () => {
