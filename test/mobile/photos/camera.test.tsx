@@ -90,3 +90,13 @@ test('a photo taken on a full disk can be saved once there is space', async () =
   expect(listVisiblePhotos(app)).toHaveLength(1);
   expect(app.controls.captures).toHaveLength(1);
 });
+
+test('Back from the editor returns to the stop, which says where the photo is', async () => {
+  await openCamera();
+  await pressButton('Take photo');
+  await screen.findByRole('heading', { name: 'Decorate' });
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Your photo is safe in My Walks.')).toBeOnTheScreen();
+});

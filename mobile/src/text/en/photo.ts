@@ -1,5 +1,8 @@
 export const photo = {
   takePhoto: 'Take a family photo',
+  takeAnotherPhoto: 'Take another photo',
+  savedCount_one: 'Your photo is safe in My Walks.',
+  savedCount_other: 'Your {{count}} photos are safe in My Walks.',
   save: 'Save',
   saveToPhone: 'Save to phone',
   showMore: 'Show more photos',
@@ -35,6 +38,7 @@ export const photo = {
     addSticker: 'Add {{name}}',
     placedSticker:
       '{{name}} sticker, {{x}}% across, {{y}}% down, size {{size}}%, turned {{rotation}} degrees',
+    stickerAdded: '{{name}} added to your photo',
     stickerLimit: 'A photo can have at most {{count}} stickers.',
     refused: 'This photo could not be sent. {{reason}}',
     exporting: 'Finishing your photo',

@@ -9,10 +9,12 @@ import type { Decoration, PlacedSticker } from '@glimmerlane/core/photo/decorati
 import { createEditHistory, reduceEditHistory } from '@glimmerlane/core/photo/editHistory';
 import { useCallback, useEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../../state/hooks';
 import type { LocalPhoto } from '../../../state/photos/ownPhoto';
 import { photoDecorated } from '../../../state/photos/photosSlice';
 import { showToast } from '../../kit/showToast';
+import type { StickerId } from '../art/stickerCatalog';
 import { STICKER_ACTIONS } from './stickerActions';
 import type { StickerActionName } from './stickerActions';
 
@@ -24,7 +26,7 @@ export interface DecorationEditor {
   undoEdit(): void;
   redoEdit(): void;
   chooseFrame(frameId: string): void;
-  placeSticker(artworkId: string): void;
+  placeSticker(artworkId: StickerId): void;
   selectSticker(key: number | null): void;
   changeSticker(sticker: PlacedSticker): void;
   runStickerAction(name: StickerActionName, sticker: PlacedSticker): void;
@@ -53,13 +55,15 @@ export function useDecorationEditor(photo: LocalPhoto): DecorationEditor {
     [],
   );
 
-  function placeSticker(artworkId: string): void {
+  function placeSticker(artworkId: StickerId): void {
     if (!canAddSticker(decoration)) {
       showToast(t('photo.editor.stickerLimit', { count: LIMITS.maxStickerCount }), 'warning');
       return;
     }
     selectSticker(getNextStickerKey(decoration));
     applyEdit(current => addSticker(current, artworkId));
+    const name = t(`photo.stickers.${artworkId}`);
+    AccessibilityInfo.announceForAccessibility(t('photo.editor.stickerAdded', { name }));
   }
 
   return {
