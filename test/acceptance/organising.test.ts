@@ -2,20 +2,21 @@ import type { MapElement } from '@glimmerlane/dev/preview/standIns/map/BrowserMa
 import { TEST_LOGINS } from '@glimmerlane/dev/server/testLogins';
 import { villageProjection } from '@glimmerlane/dev/village/map/feature';
 import { SHOP_TRAIL } from '@glimmerlane/dev/village/trails/shopTrail';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { expect } from 'vitest';
 import {
   createTrail,
   downloadPoster,
   generateRoute,
+  getEditorMap,
   openTrailEditor,
   placeStops,
   publishTrail,
+  selectArea,
   setMagicWord,
 } from './support/organiserSteps';
 import type { Phone } from './support/phone';
+import { setUpPhoneTests } from './support/phoneTest';
 import { renderPdfPage } from './support/renderPdfPage';
-import { startStack } from './support/stack';
-import type { Stack } from './support/stack';
 
 const ORCHARD_WAY_HOUSES = [
   [315, 0],
@@ -25,30 +26,16 @@ const ORCHARD_WAY_HOUSES = [
 const FIELD_EAST_OF_VILLAGE = villageProjection.unproject([510, 170]);
 const OUTSIDE_MAP = villageProjection.unproject([3000, 0]);
 
-let stack: Stack;
-let phone: Phone;
+const { stack, test } = await setUpPhoneTests();
 
-beforeAll(async () => {
-  stack = await startStack();
-});
-afterAll(() => stack?.close());
-
-beforeEach(async () => {
-  phone = await stack.openPhone();
+async function createOrchardTrail(phone: Phone, name: string, positions) {
   await stack.signIn(phone, TEST_LOGINS.organiser);
-});
-afterEach(async () => {
-  await phone.close();
-  expect(phone.pageErrors).toEqual([]);
-});
-
-async function createOrchardTrail(name: string, positions) {
   await phone.openTab('Organise');
   await createTrail(phone, name, 'Orchard Way');
   await placeStops(phone, positions);
 }
 
-function listPinLabels() {
+function listPinLabels(phone: Phone) {
   return phone.page
     .getByTestId('map')
     .evaluate(({ map }: MapElement) =>
@@ -56,8 +43,8 @@ function listPinLabels() {
     );
 }
 
-test('2. Create and publish', async () => {
-  await createOrchardTrail('Orchard Lights', ORCHARD_WAY_HOUSES);
+test('2. Create and publish', async ({ phone }) => {
+  await createOrchardTrail(phone, 'Orchard Lights', ORCHARD_WAY_HOUSES);
   await generateRoute(phone);
   await setMagicWord(phone, 'JOY');
 
@@ -66,7 +53,7 @@ test('2. Create and publish', async () => {
   await phone.tapButton('Done');
   await phone.tapButton('Back');
   await phone.openTab('Explore');
-  await expect.poll(listPinLabels).toContain('Orchard Lights');
+  await expect.poll(() => listPinLabels(phone)).toContain('Orchard Lights');
   const api = await stack.createApi();
   const { trails } = await api.searchByName('Orchard Lights');
   expect(await api.getPack(trails[0].id)).toMatchObject({
@@ -75,7 +62,8 @@ test('2. Create and publish', async () => {
   });
 });
 
-test('3. Scan', async () => {
+test('3. Scan', async ({ phone }) => {
+  await stack.signIn(phone, TEST_LOGINS.organiser);
   await openTrailEditor(phone, SHOP_TRAIL.name);
   const imageUrl = await renderPdfPage(phone.page, await downloadPoster(phone));
   const walkerPhone = await stack.openPhone();
@@ -91,8 +79,23 @@ test('3. Scan', async () => {
   await walkerPhone.close();
 });
 
-test('a route failure shows the stop at fault', async () => {
-  await createOrchardTrail('Too Far Lights', [OUTSIDE_MAP, ORCHARD_WAY_HOUSES[0]]);
+test('a search from the map moves it to the chosen street', async ({ phone }) => {
+  await createOrchardTrail(phone, 'Wandering Lights', [OUTSIDE_MAP]);
+
+  await phone.tapButton('Search for a place');
+  await selectArea(phone, 'Larch Close');
+
+  const { places } = await (await stack.createApi()).searchByName('Larch Close');
+  const isStreetInView = () =>
+    getEditorMap(phone).evaluate(
+      ({ map }: MapElement, centre) => map.getBounds().contains(centre),
+      places[0].centre,
+    );
+  await expect.poll(isStreetInView).toBe(true);
+});
+
+test('a route failure shows the stop at fault', async ({ phone }) => {
+  await createOrchardTrail(phone, 'Too Far Lights', [OUTSIDE_MAP, ORCHARD_WAY_HOUSES[0]]);
 
   await phone.tapButton('Make the route');
 
@@ -101,8 +104,8 @@ test('a route failure shows the stop at fault', async () => {
   await expect.poll(() => phone.getText('Stop 1').isVisible()).toBe(true);
 });
 
-test('a distant pin is named and can be moved to the street', async () => {
-  await createOrchardTrail('Farm Lights', [ORCHARD_WAY_HOUSES[0], FIELD_EAST_OF_VILLAGE]);
+test('a distant pin is named and can be moved to the street', async ({ phone }) => {
+  await createOrchardTrail(phone, 'Farm Lights', [ORCHARD_WAY_HOUSES[0], FIELD_EAST_OF_VILLAGE]);
   await phone.tapButton('Make the route');
   await phone.waitForText(/^Stop 2 is \d+ m from the route/);
 

@@ -1,4 +1,4 @@
-import type { LatLng } from '@glimmerlane/core/model/geometry';
+import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { DraftProvider } from '../components/organise/DraftProvider';
 import { EditAreaScreen } from '../screens/EditAreaScreen';
 import { EditDetailsScreen } from '../screens/EditDetailsScreen';
@@ -23,7 +23,7 @@ export type OrganiseRoutes = {
   /** With `isNew`, details and area are the first two steps of creating a trail. */
   EditDetails: TrailParams & { isNew?: boolean };
   EditArea: TrailParams & { isNew?: boolean };
-  EditMap: TrailParams & { stopId?: string; searchedCentre?: LatLng };
+  EditMap: TrailParams & { stopId?: string; searchedBounds?: Bounds };
   EditStopList: TrailParams;
   EditStop: TrailParams & { stopId: string };
   EditWord: TrailParams;

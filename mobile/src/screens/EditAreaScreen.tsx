@@ -1,3 +1,4 @@
+import type { Bounds } from '@glimmerlane/core/model/geometry';
 import type { Place } from '@glimmerlane/core/model/trail';
 import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
@@ -7,6 +8,7 @@ import { Button } from '../components/kit/Button';
 import { Screen } from '../components/kit/Screen';
 import { TextField } from '../components/kit/TextField';
 import { useDraft, useEditDraft } from '../components/organise/draftContext';
+import { getPlaceBounds } from '../components/organise/map/editorBounds';
 import { PlaceResults } from '../components/organise/PlaceResults';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -18,18 +20,22 @@ export function EditAreaScreen({ navigation, route }: ScreenProps<'EditArea'>): 
   const [searchText, setSearchText] = useState('');
 
   /** Replaces the steps of a new trail, so that leaving the map opens the trail's overview. */
-  function openNewMap(): void {
+  function openNewMap(searchedBounds?: Bounds): void {
     const state = navigation.getState();
-    const params = { trailId };
-    const routes = [state.routes[0], { name: 'TrailEditor', params }, { name: 'EditMap', params }];
+    const routes = [
+      state.routes[0],
+      { name: 'TrailEditor', params: { trailId } },
+      { name: 'EditMap', params: { trailId, searchedBounds } },
+    ];
     navigation.dispatch(CommonActions.reset({ ...state, index: routes.length - 1, routes }));
   }
 
-  function selectPlace({ centre }: Place): void {
-    if (content.stops.length === 0) editDraft({ type: 'updateTrail', changes: { centre } });
-    if (isNew) openNewMap();
-    // The copy makes the map move even if the same place was chosen last time.
-    else navigation.popTo('EditMap', { trailId, searchedCentre: { ...centre } });
+  function selectPlace(place: Place): void {
+    if (content.stops.length === 0)
+      editDraft({ type: 'updateTrail', changes: { centre: place.centre } });
+    const searchedBounds = getPlaceBounds(place);
+    if (isNew) openNewMap(searchedBounds);
+    else navigation.popTo('EditMap', { trailId, searchedBounds });
   }
 
   return (

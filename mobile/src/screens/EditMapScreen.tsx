@@ -8,7 +8,7 @@ import { useInitialBounds } from '../components/organise/map/useInitialBounds';
 import type { ScreenProps } from '../navigation/routes';
 
 export function EditMapScreen({ route }: ScreenProps<'EditMap'>): ReactElement {
-  const { stopId = null, searchedCentre } = route.params;
+  const { stopId = null, searchedBounds } = route.params;
   const { t } = useTranslation();
   const initialBounds = useInitialBounds(useDraft().content, stopId);
   if (initialBounds === null) {
@@ -19,6 +19,10 @@ export function EditMapScreen({ route }: ScreenProps<'EditMap'>): ReactElement {
     );
   }
   return (
-    <StopMap initialBounds={initialBounds} initialStopId={stopId} searchedCentre={searchedCentre} />
+    <StopMap
+      initialBounds={searchedBounds ?? initialBounds}
+      initialStopId={stopId}
+      searchedBounds={searchedBounds}
+    />
   );
 }

@@ -6,18 +6,27 @@ import type { Phone } from './phone';
 const HOUSE_ZOOM = 18;
 const PUBLISH_TIMEOUT_MS = 240_000;
 
-/** From the Organise tab to the map of a new trail, opened on the first result for `area`. */
-export async function createTrail(phone: Phone, name: string, area: string) {
-  await phone.tapButton('Create a trail');
-  await phone.fillField('Trail name', name);
-  await phone.tapButton('Next');
+export function getEditorMap(phone: Phone) {
+  return phone.page.getByTestId('map').filter({ visible: true });
+}
+
+/** Searches for `area` and chooses the first result. */
+export async function selectArea(phone: Phone, area: string) {
   await phone.fillField('Town, village or street', area);
   await phone.page.getByRole('button', { name: area }).first().click();
 }
 
+/** From the Organise tab to the map of a new trail. */
+export async function createTrail(phone: Phone, name: string, area: string) {
+  await phone.tapButton('Create a trail');
+  await phone.fillField('Trail name', name);
+  await phone.tapButton('Next');
+  await selectArea(phone, area);
+}
+
 /** Pans the editor's map to `position` and taps it. */
 export async function tapMapAt(phone: Phone, position: LngLat) {
-  const mapElement = phone.page.getByTestId('map').filter({ visible: true });
+  const mapElement = getEditorMap(phone);
   const point = await mapElement.evaluate(
     ({ map }: MapElement, { center, zoom }) => {
       const { x, y } = map.jumpTo({ center, zoom }).project(center);

@@ -1,7 +1,7 @@
 import { refreshOwnedTrails } from '@glimmerlane/mobile/src/state/drafts/draftThunks';
 import { screen } from '@testing-library/react-native';
 import { createPublishedTrail, createRoutedTrail } from '../../support/testClient';
-import storedDrafts from '../fixtures/drafts.v1.json';
+import storedDrafts from '../fixtures/drafts-v1.json';
 import { createFakeDisk } from '../support/fakeStorage';
 import { startRuntime } from '../support/startRuntime';
 import { setUpOrganiser, startOwnerRuntime } from './organiserFixture';

@@ -1,6 +1,6 @@
 import { toStop } from '@glimmerlane/core/editing/draftContent';
 import { getRouteStatus } from '@glimmerlane/core/editing/editorProblems';
-import type { Bounds, LatLng } from '@glimmerlane/core/model/geometry';
+import type { Bounds } from '@glimmerlane/core/model/geometry';
 import type { BusyZone } from '@glimmerlane/core/model/route';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -17,16 +17,16 @@ import type { EditorMapHandle } from '../../map/EditorMap';
 import { useDraft } from '../draftContext';
 import { SaveProblemBanner } from '../SaveProblemBanner';
 import { useRouteGeneration } from '../useRouteGeneration';
+import { getStopBounds } from './editorBounds';
 import { MapCard } from './MapCard';
 import { MapToolbar } from './MapToolbar';
-import { getAreaBounds, getStopBounds } from './useInitialBounds';
 import { useStopPlacement } from './useStopPlacement';
 
 interface StopMapProps {
   initialBounds: Bounds;
   initialStopId: string | null;
   /** The camera moves here whenever it changes. */
-  searchedCentre: LatLng | undefined;
+  searchedBounds: Bounds | undefined;
 }
 
 const NO_BUSY_ZONES: BusyZone[] = [];
@@ -34,7 +34,7 @@ const NO_BUSY_ZONES: BusyZone[] = [];
 export function StopMap({
   initialBounds,
   initialStopId,
-  searchedCentre,
+  searchedBounds,
 }: StopMapProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -50,8 +50,8 @@ export function StopMap({
   const mapStops = useMemo(() => content.stops.map(toStop), [content.stops]);
 
   useEffect(() => {
-    if (searchedCentre) mapRef.current?.fitBounds(getAreaBounds(searchedCentre));
-  }, [searchedCentre]);
+    if (searchedBounds) mapRef.current?.fitBounds(searchedBounds);
+  }, [searchedBounds]);
 
   function showStop(stopId: string): void {
     const stop = content.stops.find(({ id }) => id === stopId);

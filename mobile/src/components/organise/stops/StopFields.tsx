@@ -11,6 +11,8 @@ import { RadiusStepper } from './RadiusStepper';
 import type { DraftStopHandle } from './useDraftStop';
 import { WidenedRadiusNote } from './WidenedRadiusNote';
 
+const TEXT_FIELDS = ['lookFor', 'about', 'chapterText'] as const;
+
 export function StopFields(draftStop: DraftStopHandle): ReactElement {
   const { t } = useTranslation();
   const { stop, index, snap, updateStop } = draftStop;
@@ -33,29 +35,17 @@ export function StopFields(draftStop: DraftStopHandle): ReactElement {
         isOn={stop.isPhotoPoint}
         onChange={isPhotoPoint => updateStop({ isPhotoPoint })}
       />
-      <DraftTextField
-        multiline
-        label={t('organise.stop.lookFor')}
-        placeholder={t('organise.stop.lookForPlaceholder')}
-        schema={stopSchema.shape.lookFor}
-        value={stop.lookFor}
-        onChangeText={lookFor => updateStop({ lookFor })}
-      />
-      <DraftTextField
-        multiline
-        label={t('organise.stop.about')}
-        schema={stopSchema.shape.about}
-        value={stop.about}
-        onChangeText={about => updateStop({ about })}
-      />
-      <DraftTextField
-        multiline
-        label={t('organise.stop.chapter')}
-        hint={t('organise.stop.chapterHint')}
-        schema={stopSchema.shape.chapterText}
-        value={stop.chapterText}
-        onChangeText={chapterText => updateStop({ chapterText })}
-      />
+      {TEXT_FIELDS.map(field => (
+        <DraftTextField
+          key={field}
+          multiline
+          label={t(`organise.stop.${field}.label`)}
+          placeholder={t(`organise.stop.${field}.placeholder`)}
+          schema={stopSchema.shape[field]}
+          value={stop[field]}
+          onChangeText={text => updateStop({ [field]: text })}
+        />
+      ))}
       <Card>
         <RadiusStepper {...draftStop} />
         <AppText variant="caption" color="quietText">
