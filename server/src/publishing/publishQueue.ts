@@ -1,5 +1,7 @@
 import { clearInterval, setInterval } from 'node:timers';
+import type pg from 'pg';
 import PgBoss from 'pg-boss';
+import { runInTransaction } from '../database/pool';
 import { describeError } from '../describeError';
 import { listUnleasedJobIds } from '../queries/publishJobs';
 import { runPublishJob } from './runPublishJob';
@@ -17,6 +19,21 @@ const QUEUE_NAME = 'publish';
 const WORKER_COUNT = 3;
 const RECOVERY_INTERVAL_MS = 2000;
 const JOB_TIMEOUT_S = 3 * 3600;
+
+/** Takes a lock, because two processes that create the queue at the same time can deadlock. */
+async function installQueue(pool: pg.Pool, boss: PgBoss): Promise<void> {
+  await runInTransaction(pool, async client => {
+    await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [QUEUE_NAME]);
+    await boss.start();
+    // The `short` policy keeps one waiting message for each singletonKey.
+    await boss.createQueue(QUEUE_NAME, {
+      name: QUEUE_NAME,
+      policy: 'short',
+      retryLimit: 0,
+      expireInSeconds: JOB_TIMEOUT_S,
+    });
+  });
+}
 
 export function createPublishQueue(services: PublishServices): PublishQueue {
   const { pool, logger } = services;
@@ -48,14 +65,7 @@ export function createPublishQueue(services: PublishServices): PublishQueue {
     enqueueJob,
 
     async start() {
-      await boss.start();
-      // The `short` policy keeps one waiting message for each singletonKey.
-      await boss.createQueue(QUEUE_NAME, {
-        name: QUEUE_NAME,
-        policy: 'short',
-        retryLimit: 0,
-        expireInSeconds: JOB_TIMEOUT_S,
-      });
+      await installQueue(pool, boss);
       while (workerIds.length < WORKER_COUNT) {
         const workerId = await boss.work<{ jobId: string }>(QUEUE_NAME, ([{ data }]) =>
           runPublishJob(services, data.jobId, shutdownController.signal).catch(logQueueError),
