@@ -10,6 +10,11 @@ import type { ServerDependencies } from '@glimmerlane/server/startServer';
 import { createSampleOsmText, SAMPLE_TOWN } from './sampleStreets';
 import { createTestDatabase, silentLogger } from './testDatabase';
 
+export function createTestSettings(databaseUrl: string, mediaDirectory: string): Settings {
+  const tokenSecret = randomBytes(32).toString('base64');
+  return { databaseUrl, mediaDirectory, tokenSecret, host: '127.0.0.1', port: 0 };
+}
+
 /** A throwaway database with `map` imported, a media directory, and settings that name both. */
 export async function createTestStorage(map = SAMPLE_TOWN) {
   const database = await createTestDatabase();
@@ -18,13 +23,7 @@ export async function createTestStorage(map = SAMPLE_TOWN) {
   await writeFile(mapPath, createSampleOsmText(map));
   await importMap(database.pool, mapPath);
 
-  const settings: Settings = {
-    databaseUrl: database.url,
-    tokenSecret: randomBytes(32).toString('base64'),
-    mediaDirectory: join(directory, 'media'),
-    host: '127.0.0.1',
-    port: 0,
-  };
+  const settings = createTestSettings(database.url, join(directory, 'media'));
   await mkdir(settings.mediaDirectory);
   return {
     pool: database.pool,
