@@ -36,8 +36,9 @@ export interface SpeechService {
 /** Increment when a code change alters the audio of an unchanged sentence. */
 const CACHE_VERSION = 1;
 const QUEUE_PRIORITIES = { batch: 0, interactive: 1 };
-const MAX_THREAD_COUNT = 4;
-const IDLE_THREAD_TIMEOUT_MS = 60_000;
+/** A thread holds about 70 MB, so there are few and they exit soon after a publish. */
+const MAX_THREAD_COUNT = 3;
+const IDLE_THREAD_TIMEOUT_MS = 2000;
 const DEFAULT_COMMAND_TIMEOUT_MS = 30_000;
 
 export function createSpeechService({

@@ -1,8 +1,12 @@
+import { constants, setPriority } from 'node:os';
 import type { Guide } from '@glimmerlane/core/model/guide';
 import { runFlite } from './flite';
 import { masterSpeech } from './masterSpeech';
 import { encodeMp3 } from './mp3';
 import { decodeWav } from './waveform';
+
+// Requests preempt synthesis. Only on Linux is a priority per thread instead of per process.
+if (process.platform === 'linux') setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
 /** Text for the built-in synthesiser, or a WAV file that `SPEECH_COMMAND` produced. */
 export type RenderTask = { guide: Guide; text: string } | { wavBytes: Uint8Array };
