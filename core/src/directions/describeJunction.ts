@@ -32,14 +32,17 @@ function decideTurn(view: JunctionView): Decision | null {
 
 function decideFork(view: JunctionView): Decision | null {
   // A road and its own pavement run in parallel without being a choice.
-  if (isRoadside(view.exitWay) || (isRoadside(view.approachWay) && isRoad(view.exitWay)))
+  if (isRoadside(view.exitWay) || (isRoadside(view.approachWay) && isRoad(view.exitWay))) {
     return null;
+  }
   const competingAngles = findCompetingAngles(view);
   if (competingAngles.length === 0) return null;
-  if (competingAngles.every(angle => angle > view.exitAngle))
+  if (competingAngles.every(angle => angle > view.exitAngle)) {
     return { kind: 'fork', direction: 'slightLeft' };
-  if (competingAngles.every(angle => angle < view.exitAngle))
+  }
+  if (competingAngles.every(angle => angle < view.exitAngle)) {
     return { kind: 'fork', direction: 'slightRight' };
+  }
   return { kind: 'continue', direction: 'straight' };
 }
 

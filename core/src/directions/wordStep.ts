@@ -47,8 +47,9 @@ function wordCrossing({ direction, way, approachWay }: Manoeuvre, detail: Detail
   const road = nameWay({ ...way, isBridge: false, isRoundabout: false }, detail);
   if (side) return { action: `turn ${side} to cross ${road}` };
   // To someone walking along a road, "the road" would mean that one.
-  if (isRoad(approachWay) && !isNamed(way, detail))
+  if (isRoad(approachWay) && !isNamed(way, detail)) {
     return { action: 'go straight on at the crossroads' };
+  }
   return { action: 'go straight on', target: `across ${road}` };
 }
 

@@ -37,10 +37,12 @@ export function wordTarget({ way, approachWay }: Manoeuvre, detail: Detail): str
   const noun = nameWay(way, detail);
   if (way.isRoundabout) return `at ${noun}`;
   if (way.kind === 'steps') return `and take ${noun}`;
-  if (isNamed(way, detail))
+  if (isNamed(way, detail)) {
     return haveSameName(way, approachWay) ? `to stay on ${noun}` : `into ${noun}`;
+  }
   if (way.isBridge || way.kind === 'crossing') return `over ${noun}`;
-  if (way.kind === approachWay.kind || (way.kind === 'street' && isRoad(approachWay)))
+  if (way.kind === approachWay.kind || (way.kind === 'street' && isRoad(approachWay))) {
     return undefined;
+  }
   return way.kind === 'square' ? `into ${noun}` : `along ${noun}`;
 }
