@@ -8,6 +8,8 @@ import type { RouteCell } from './routeGrid';
 /** How often a family halts away from a stop, and sets off again, per second. */
 const HALT_RATE = 0.003;
 const SET_OFF_RATE = 0.04;
+/** Where both directions explain the fixes, as in a cul-de-sac, the backward one fades this fast. */
+const BACKWARD_DECAY_RATE = 0.04;
 /** Errors follow a Student's t distribution, so that one odd fix rules nothing out. */
 const DEGREES_OF_FREEDOM = 14;
 
@@ -77,15 +79,17 @@ export function advanceHypotheses(
 
   const stayProbability = Math.exp(-SET_OFF_RATE * elapsedS);
   const chanceHaltHazard = HALT_RATE * elapsedS;
+  const backwardDecay = Math.exp(-BACKWARD_DECAY_RATE * elapsedS);
   for (const from of hypotheses) {
     const stayingWeight = from.standingWeight * stayProbability;
+    const movingWeight = (from.weight - stayingWeight) * (from.direction === 1 ? 1 : backwardDecay);
     if (stayingWeight > 0) addMove(from, from.atRouteM, stayingWeight, 1);
     for (const { lengthM, probability } of steps) {
       const atRouteM = Math.min(from.atRouteM + from.direction * lengthM, grid.length - 1);
       if (atRouteM < 0) break;
       const hazard =
         chanceHaltHazard + Math.abs(grid[atRouteM].haltHazard - grid[from.atRouteM].haltHazard);
-      addMove(from, atRouteM, (from.weight - stayingWeight) * probability, hazard / (1 + hazard));
+      addMove(from, atRouteM, movingWeight * probability, hazard / (1 + hazard));
     }
   }
   return {

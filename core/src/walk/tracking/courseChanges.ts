@@ -14,6 +14,8 @@ const EARLY_EXIT_RATE = 0.0005;
 const CORNER_CUT_RATE = 0.001;
 /** How fast "backwards on the way in" gives way to "forwards on the way out", which looks the same. */
 const BACKWARD_EXIT_RATE = 0.2;
+/** A family going the wrong way is put right by a dead end only when they turn round at it. */
+const DEAD_END_REACH_M = 20;
 const MIN_CORNER_CUT_M = 10;
 const MAX_CORNER_CUT_M = 40;
 const SAME_PASS_DISTANCE_M = 25;
@@ -49,13 +51,14 @@ function findDeadEndM(surroundings: Surroundings, progressM: number): number | n
 function findWayOutM(surroundings: Surroundings, { atRouteM }: Hypothesis): number | null {
   const deadEndM = findDeadEndM(surroundings, atRouteM);
   if (deadEndM === null || deadEndM < atRouteM) return null;
+  if (surroundings.isWrongWay && deadEndM - atRouteM > DEAD_END_REACH_M) return null;
   return Math.min(Math.round(2 * deadEndM - atRouteM), surroundings.grid.length - 1);
 }
 
 function turnRound(surroundings: Surroundings, likeliest: Hypothesis): Hypothesis {
   const walking = { ...likeliest, standingWeight: 0 };
   const isForward = likeliest.direction === 1;
-  const wayOutM = surroundings.isWrongWay ? null : findWayOutM(surroundings, likeliest);
+  const wayOutM = findWayOutM(surroundings, likeliest);
   // Having seen the lights from short of the dead end, they are on the way out, not the wrong way.
   if (wayOutM !== null) {
     const weight = isForward ? EARLY_EXIT_RATE : BACKWARD_EXIT_RATE;

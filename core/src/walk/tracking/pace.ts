@@ -1,14 +1,15 @@
-import { clamp, measurePointDistance } from '../../geo/plane';
+import { measurePointDistance } from '../../geo/plane';
 import type { Fix } from '../fix';
+import { modelGpsNoise } from './gpsNoise';
 
 const MIN_PACE_MPS = 0.4;
-const MAX_PACE_MPS = 3;
+const MAX_PACE_MPS = 2.8;
 const PACE_MEMORY_S = 300;
 const SAMPLE_DURATION_S = 12;
-const MIN_SAMPLING_PROBABILITY = 0.6;
+const MIN_SAMPLING_PROBABILITY = 0.3;
 /** The variance gained for each metre walked: always, and extra until the pace is known. */
-const STEP_VARIANCE = 0.25;
-const UNKNOWN_PACE_VARIANCE = 1;
+const STEP_VARIANCE = 0.4;
+const UNKNOWN_PACE_VARIANCE = 0.8;
 const STEP_SIGMA_COUNT = 3;
 
 /** The family's recent walking, with older seconds counting for less. */
@@ -17,10 +18,17 @@ export interface Pace {
   durationS: number;
   /** The start of the spell of unbroken walking that is being timed. */
   sampleStart: Fix | null;
+  /** The last spell was too fast for walking: they are running, cycling or driving. */
+  isFasterThanWalking: boolean;
 }
 
 /** An assumed spell of walking at a family's usual pace, which real walking soon outweighs. */
-export const INITIAL_PACE: Pace = { distanceM: 16, durationS: 15, sampleStart: null };
+export const INITIAL_PACE: Pace = {
+  distanceM: 8,
+  durationS: 8,
+  sampleStart: null,
+  isFasterThanWalking: false,
+};
 
 /** A distance that a walking family may cover between two fixes. */
 export interface Step {
@@ -29,20 +37,38 @@ export interface Step {
 }
 
 export function getSpeedMps({ distanceM, durationS }: Pace): number {
-  return clamp(distanceM / durationS, MIN_PACE_MPS, MAX_PACE_MPS);
+  return Math.max(distanceM / durationS, MIN_PACE_MPS);
 }
 
 /** Times the fixes themselves. Timing the estimate would let a wrong pace confirm itself. */
-export function updatePace(pace: Pace, fix: Fix, walkingProbability: number): Pace {
-  if (walkingProbability < MIN_SAMPLING_PROBABILITY) return { ...pace, sampleStart: null };
+export function updatePace(
+  pace: Pace,
+  fix: Fix,
+  walkingProbability: number,
+  roughness: number,
+): Pace {
   if (!pace.sampleStart) return { ...pace, sampleStart: fix };
   const durationS = (fix.timeMs - pace.sampleStart.timeMs) / 1000;
+  const distanceM = measurePointDistance(pace.sampleStart.point, fix.point);
+  // A gap in the fixes, or a clock set back, spoils the sample.
+  if (durationS < 0 || durationS > 2 * SAMPLE_DURATION_S) return { ...pace, sampleStart: fix };
+  if (distanceM > MAX_PACE_MPS * Math.max(durationS, SAMPLE_DURATION_S)) {
+    return { ...pace, sampleStart: fix, isFasterThanWalking: true };
+  }
+  if (walkingProbability < MIN_SAMPLING_PROBABILITY && !pace.isFasterThanWalking) {
+    return { ...pace, sampleStart: fix };
+  }
   if (durationS < SAMPLE_DURATION_S) return pace;
+
+  // Sideways drift lengthens the measured distance, which would make slow walkers seem faster.
+  const { residualVariance } = modelGpsNoise(fix, durationS, roughness);
+  const walkedM = Math.sqrt(Math.max(0, distanceM ** 2 - residualVariance));
   const decay = Math.exp(-durationS / PACE_MEMORY_S);
   return {
-    distanceM: pace.distanceM * decay + measurePointDistance(pace.sampleStart.point, fix.point),
+    distanceM: pace.distanceM * decay + walkedM,
     durationS: pace.durationS * decay + durationS,
     sampleStart: fix,
+    isFasterThanWalking: false,
   };
 }
 

@@ -3,7 +3,7 @@ import { measurePointDistance } from '../../geo/plane';
 import type { Fix } from '../fix';
 import { advanceHypotheses } from './advanceHypotheses';
 import { listCourseChanges } from './courseChanges';
-import { isOutlier, learnJitterVariance, MIN_JITTER_VARIANCE, modelGpsNoise } from './gpsNoise';
+import { isOutlier, learnRoughness, modelGpsNoise } from './gpsNoise';
 import { estimateProgress } from './hypothesis';
 import type { Hypothesis, RouteEstimate } from './hypothesis';
 import { getSpeedMps, INITIAL_PACE, listSteps, updatePace } from './pace';
@@ -30,7 +30,7 @@ export interface Tracker {
   /** The last fix that updated the hypotheses. */
   fix: Fix;
   pace: Pace;
-  jitterVariance: number;
+  roughness: number;
   wasLastFixOutlier: boolean;
 }
 
@@ -51,7 +51,7 @@ export function startTracker(
     estimate: estimateProgress(hypotheses),
     fix,
     pace: INITIAL_PACE,
-    jitterVariance: MIN_JITTER_VARIANCE,
+    roughness: 1,
     wasLastFixOutlier: false,
   };
 }
@@ -68,8 +68,7 @@ function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix)
     minTravelM: displacementM,
     maxTravelM: Math.max(displacementM, getSpeedMps(tracker.pace) * getElapsedS(tracker, fix)),
   });
-  const pace = { ...tracker.pace, sampleStart: null };
-  return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix, pace };
+  return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix };
 }
 
 function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, fix: Fix): boolean {
@@ -81,13 +80,9 @@ function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, 
   return !isAbreast && errorM - passes[0].offsetM > toleranceM;
 }
 
-export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
+function followOnFoot(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
   const elapsedS = getElapsedS(previous, fix);
-  if (elapsedS < 0 || elapsedS > MAX_PREDICTION_S)
-    return relocateTracker(surroundings, previous, fix);
-  if (elapsedS < MIN_PREDICTION_S) return previous;
-
-  const noise = modelGpsNoise(fix, elapsedS, previous.jitterVariance);
+  const noise = modelGpsNoise(fix, elapsedS, previous.roughness);
   const changes = listCourseChanges(surroundings, previous.hypotheses[0], previous.fix, elapsedS);
   const { hypotheses, squaredError } = advanceHypotheses(
     surroundings.grid,
@@ -96,7 +91,7 @@ export function updateTracker(surroundings: Surroundings, previous: Tracker, fix
   );
   const tracker = {
     ...previous,
-    jitterVariance: learnJitterVariance(previous.jitterVariance, noise, squaredError, fix),
+    roughness: learnRoughness(previous.roughness, noise, squaredError),
     wasLastFixOutlier: isOutlier(noise, squaredError),
   };
 
@@ -106,7 +101,22 @@ export function updateTracker(surroundings: Surroundings, previous: Tracker, fix
     return isJump ? relocateTracker(surroundings, tracker, fix) : tracker;
   }
   const estimate = estimateProgress(hypotheses);
-  if (hasLostTrack(surroundings, estimate, fix)) return relocateTracker(surroundings, tracker, fix);
-  const pace = updatePace(tracker.pace, fix, estimate.walkingProbability);
-  return { ...tracker, hypotheses, estimate, fix, pace };
+  return hasLostTrack(surroundings, estimate, fix)
+    ? relocateTracker(surroundings, tracker, fix)
+    : { ...tracker, hypotheses, estimate, fix };
+}
+
+export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
+  const elapsedS = getElapsedS(previous, fix);
+  if (Math.abs(elapsedS) < MIN_PREDICTION_S) return previous;
+  const canPredict =
+    elapsedS > 0 && elapsedS <= MAX_PREDICTION_S && !previous.pace.isFasterThanWalking;
+  const tracker = canPredict
+    ? followOnFoot(surroundings, previous, fix)
+    : relocateTracker(surroundings, previous, fix);
+  const { pace, estimate, roughness } = tracker;
+  return {
+    ...tracker,
+    pace: updatePace(pace, tracker.fix, estimate.walkingProbability, roughness),
+  };
 }
