@@ -106,14 +106,16 @@ const ROUTES: [route: string, statuses: Statuses, createBody?: (fixture: Fixture
   ['DELETE /me', [401, 204, 204]],
 ];
 
-const readOnlyFixture = await createFixture();
+/** Requests that leave the fixture as the other rows expect it. */
+const REPEATABLE_ROUTE = /^GET|\/auth\/|\/(claim|sync|vote|photos|speech)$/;
+const sharedFixture = await createFixture();
 
 test.each(ROUTES)(
   '%s answers %j signed out, to another user and to the owner',
   async (route, statuses, createBody) => {
-    const isReadOnly = route.startsWith('GET');
-    const fixture = isReadOnly ? readOnlyFixture : await createFixture();
-    const user = isReadOnly ? otherUser : await registerUser(server.url);
+    const isRepeatable = REPEATABLE_ROUTE.test(route);
+    const fixture = isRepeatable ? sharedFixture : await createFixture();
+    const user = isRepeatable ? otherUser : await registerUser(server.url);
     async function getStatus(token: string | null) {
       const options = { token, body: createBody?.(fixture) };
       return (await sendRequest(server.url, toRequestLine(route, fixture), options)).status;

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
+import { dropDatabase } from '@glimmerlane/dev/server/localDatabase';
 import { toApiFailure } from '@glimmerlane/mobile/src/api/ApiError';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createFakeSpeech } from '../../support/fakeSpeech';
 import { watchNewFiles } from '../../support/newFiles';
 import { uploadSamplePhoto } from '../../support/samplePhoto';
+import { sendRequest } from '../../support/sendRequest';
 import {
   createClaimInput,
   createPublishedTrail,
@@ -108,4 +110,13 @@ test('cutting the database connections under load loses and doubles no claim', a
   const { rows } = await server.pool.query('SELECT code FROM treat_claims');
   expect(rows.map(row => row.code).sort()).toEqual(issuedCodes.sort());
   expect([...failureCodes]).toEqual(['unavailable']);
+});
+
+test('the health check answers 503 when the database is gone', async () => {
+  const { url, pool, close } = await startTestServer();
+  onTestFinished(close);
+
+  await dropDatabase((await pool.query('SELECT current_database() AS name')).rows[0].name);
+
+  expect((await sendRequest(url, 'GET /health')).status).toBe(503);
 });
