@@ -8,6 +8,7 @@ import { simulator } from '../simulator/simulator';
 import type { Simulator } from '../simulator/simulator';
 import { registerFileWorker } from '../standIns/registerFileWorker';
 import { standInDevice } from '../standIns/standInDevice';
+import { ignoreHiddenLayouts } from './ignoreHiddenLayouts';
 import { loadFonts } from './loadFonts';
 import { SimulatedSafeArea } from './SimulatedSafeArea';
 
@@ -19,6 +20,7 @@ declare global {
   }
 }
 
+ignoreHiddenLayouts();
 await Promise.all([loadFonts(), registerFileWorker()]);
 
 window.simulator = simulator;

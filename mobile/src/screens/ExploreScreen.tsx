@@ -14,8 +14,8 @@ import { StatusPill } from '../components/kit/StatusPill';
 import type { Viewport } from '../components/map/camera/viewport';
 import { ExploreMap } from '../components/map/ExploreMap';
 import { useStackNavigation } from '../navigation/stack';
-import { viewMoved, viewRequested } from '../state/explore/exploreSlice';
-import { useAppDispatch } from '../state/hooks';
+import { selectIsViewFree, viewMoved, viewRequested } from '../state/explore/exploreSlice';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 
 const SEARCH_BAR_HEIGHT = 60;
 
@@ -27,6 +27,7 @@ export function ExploreScreen(): ReactElement {
   const restingSheetHeight = clamp(Math.round(useWindowDimensions().height * 0.36), 216, 330);
   const [isSheetCollapsed, setIsSheetCollapsed] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
+  const isViewFree = useAppSelector(selectIsViewFree);
   const hasUserMovedRef = useRef(false);
   const { target, trailBounds, refetchCoverage } = useExploreTarget();
   const { trails, status, isTruncated, refetchTrails } = useVisibleTrails(viewport);
@@ -48,6 +49,7 @@ export function ExploreScreen(): ReactElement {
         <ExploreMap
           trails={trails}
           target={target}
+          isCameraFree={isViewFree}
           isOffline={status === 'offline'}
           padding={{
             top: insets.top + SEARCH_BAR_HEIGHT,
@@ -61,7 +63,7 @@ export function ExploreScreen(): ReactElement {
       )}
       <View style={[layout.overlay, { top: insets.top }]}>
         <SearchBarButton />
-        {status === 'offline' && (
+        {status === 'offline' && trails.length > 0 && (
           <StatusPill icon="cloud-off-outline" label={t('explore.showingSaved')} />
         )}
       </View>

@@ -1,5 +1,6 @@
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import { REQUEST_TIMEOUT_MS } from '@glimmerlane/mobile/src/api/httpClient';
+import { trailQueries } from '@glimmerlane/mobile/src/state/queries/trailQueries';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createSamplePack } from '../../support/samplePack';
@@ -92,6 +93,28 @@ test('an empty area offers the way back to the trails', async () => {
   fireEvent.press(screen.getByText('Show all trails'));
 
   expect(await findTrailRow()).toBeOnTheScreen();
+});
+
+test('a trail is listed while its route is in view but its pin is not', async () => {
+  await openExplore();
+  dragMapTo({ centre: [20, 10], zoom: 12 });
+  await screen.findByText('No trails here yet');
+
+  dragMapTo({ centre: pack.routeOutline[0], zoom: 19 });
+
+  expect(await findTrailRow()).toBeOnTheScreen();
+});
+
+test('a trail published elsewhere does not move a map that the user has moved', async () => {
+  const { store } = await openExplore();
+  dragMapTo({ centre: toLngLat(pack.centre), zoom: 15 });
+  server.publishPack(createSamplePack({ id: 'FARAWAY2', centre: { lng: 2, lat: 48 } }));
+
+  await act(() =>
+    store.dispatch(trailQueries.endpoints.getCoverage.initiate(undefined, { forceRefetch: true })),
+  );
+
+  expect(getMap().props.cameraMove).toBeNull();
 });
 
 test('Explore opens where it was left', async () => {

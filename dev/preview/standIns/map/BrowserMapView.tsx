@@ -14,7 +14,7 @@ import { syncOverlays } from './syncOverlays';
 
 /** The element with the test id `map`. Tests and benchmarks read what is drawn through it. */
 export interface MapElement extends HTMLDivElement {
-  map?: Map;
+  map: Map;
 }
 
 setWorkerUrl(workerUrl);

@@ -22,6 +22,7 @@ const WORLD_BOUNDS: Bounds = [-130, -40, 130, 70];
 const MAX_OVERVIEW_ZOOM = 16;
 /** Trail bounds enclose only the pins, and a route spreads round its pin. */
 const ROUTE_MARGIN_M = 200;
+const PIN_RADIUS_PX = 24;
 
 function computeTrailBounds(trails: TrailSummary[]): Bounds | null {
   const positions = trails.map(trail => toLngLat(trail.centre));
@@ -44,7 +45,11 @@ export function useExploreTarget(): ExploreTarget {
 
   const target = useMemo(() => {
     if (Array.isArray(view))
-      return { bounds: expandBounds(view, ROUTE_MARGIN_M), maxZoom: MAX_OVERVIEW_ZOOM };
+      return {
+        bounds: expandBounds(view, ROUTE_MARGIN_M),
+        maxZoom: MAX_OVERVIEW_ZOOM,
+        verticalMarginPx: PIN_RADIUS_PX,
+      };
     return view && createPointTarget(view.centre, view.zoom);
   }, [view]);
   return { target, trailBounds, refetchCoverage: refetch };

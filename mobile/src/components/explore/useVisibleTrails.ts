@@ -1,3 +1,4 @@
+import { computeBounds, expandBounds, isInsideBounds } from '@glimmerlane/core/geo/bounds';
 import { measureDistanceM, toLngLat } from '@glimmerlane/core/geo/projection';
 import type { Bounds, LngLat } from '@glimmerlane/core/model/geometry';
 import type { TrailSummary } from '@glimmerlane/core/model/trail';
@@ -19,9 +20,20 @@ export interface VisibleTrails {
   refetchTrails(): void;
 }
 
-/** To about a metre, so that the start and the end of one camera move share a request. */
-function roundBounds(bounds: Bounds): Bounds {
-  return bounds.map(degrees => Number(degrees.toFixed(5))) as Bounds;
+/** The server matches pins, and a route can cross the screen while its pin is outside it. */
+const QUERY_MARGIN_M = 2000;
+
+/** Rounded, so that the start and the end of one camera move share a request. */
+function getQueryBounds({ bounds }: Viewport): Bounds {
+  return expandBounds(bounds, QUERY_MARGIN_M).map(degrees => Number(degrees.toFixed(3))) as Bounds;
+}
+
+function isTrailInView({ centre, routeOutline }: TrailSummary, { bounds }: Viewport): boolean {
+  const [viewWest, viewSouth, viewEast, viewNorth] = bounds;
+  const [west, south, east, north] = computeBounds(routeOutline);
+  const overlapsView =
+    west <= viewEast && east >= viewWest && south <= viewNorth && north >= viewSouth;
+  return overlapsView || isInsideBounds(toLngLat(centre), bounds);
 }
 
 function sortByDistance(trails: TrailSummary[], centre: LngLat): TrailSummary[] {
@@ -33,7 +45,7 @@ function sortByDistance(trails: TrailSummary[], centre: LngLat): TrailSummary[] 
 export function useVisibleTrails(viewport: Viewport | null): VisibleTrails {
   const isOnline = useAppSelector(selectIsOnline);
   const savedTrails = useAppSelector(selectSavedTrails);
-  const query = useListTrailsQuery(viewport ? roundBounds(viewport.bounds) : skipToken);
+  const query = useListTrailsQuery(viewport ? getQueryBounds(viewport) : skipToken);
   useRefetchOnFocus(query.refetch, viewport !== null);
 
   // A failure stands until a request succeeds, so that panning on a dead connection changes nothing.
@@ -42,17 +54,17 @@ export function useVisibleTrails(viewport: Viewport | null): VisibleTrails {
 
   const isOffline = !isOnline || hasFailed;
   const list = isOffline ? undefined : query.data;
-  const unsortedTrails = list?.trails ?? savedTrails;
-  const trails = useMemo(
-    () => (viewport ? sortByDistance(unsortedTrails, viewport.centre) : unsortedTrails),
-    [unsortedTrails, viewport],
-  );
+  const trails = useMemo(() => {
+    if (!viewport) return savedTrails;
+    const trailsInView = list?.trails.filter(trail => isTrailInView(trail, viewport));
+    return sortByDistance(trailsInView ?? savedTrails, viewport.centre);
+  }, [list, savedTrails, viewport]);
   const onlineStatus = list ? 'current' : 'loading';
 
   return {
     trails,
     status: isOffline ? 'offline' : onlineStatus,
-    isTruncated: list?.isTruncated ?? false,
+    isTruncated: list !== undefined && list.isTruncated && trails.length > 0,
     refetchTrails() {
       if (viewport) void query.refetch();
     },

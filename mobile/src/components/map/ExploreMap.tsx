@@ -19,6 +19,7 @@ import { clusterTrails, createTrailPinOverlays } from './overlays/trailPinOverla
 interface ExploreMapProps {
   trails: TrailSummary[];
   target: CameraTarget;
+  isCameraFree: boolean;
   padding: MapPadding;
   isOffline: boolean;
   onTrailPress(trailId: string): void;

@@ -36,7 +36,7 @@ interface MapCanvasProps {
   onViewportChange?(viewport: Viewport): void;
 }
 
-export const MAX_ZOOM = 19;
+const MAX_ZOOM = 19;
 const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 
 /** The device's map view, with the camera's arithmetic and the map's credit. It fills its parent. */
@@ -90,7 +90,6 @@ export function MapCanvas({
   return (
     <View
       style={styles.canvas}
-      // A screen that is hidden can be laid out with no size.
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setSize(nativeEvent.layout)}
     >
       <View accessible role="img" aria-label={accessibilityLabel} style={layout.fill}>
@@ -120,13 +119,11 @@ export function MapCanvas({
           }}
         />
       </View>
-      <AppText
-        color="quietText"
-        maxFontSizeMultiplier={1.3}
-        style={[styles.credit, { bottom: bottom + spacing.xs }]}
-      >
-        {t(`map.credits.${basemap.credit}`)}
-      </AppText>
+      <View style={[styles.credit, { bottom: bottom + spacing.xs }]}>
+        <AppText color="quietText" maxFontSizeMultiplier={1.3} style={styles.creditText}>
+          {t(`map.credits.${basemap.credit}`)}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -137,10 +134,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     paddingHorizontal: spacing.xs + 2,
-    fontSize: 11,
-    lineHeight: 16,
     backgroundColor: colors.scrim,
     borderRadius: radii.field,
     pointerEvents: 'none',
   },
+  creditText: { fontSize: 11, lineHeight: 16 },
 });

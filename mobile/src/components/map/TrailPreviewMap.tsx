@@ -16,10 +16,11 @@ interface TrailPreviewMapProps {
   trail: Pick<TrailDetail, 'name' | 'routeGeometry' | 'stops' | 'busyZones'>;
   /** Supplies the basemap. Without it the basemap is the online one. */
   pack?: TrailPack;
+  isTwinkling: boolean;
 }
 
 /** A whole trail with every light on. It takes no touches. */
-export function TrailPreviewMap({ trail, pack }: TrailPreviewMapProps): ReactElement {
+export function TrailPreviewMap({ trail, pack, isTwinkling }: TrailPreviewMapProps): ReactElement {
   const { t } = useTranslation();
   const basemap = useBasemap(pack);
   const { route, target, groundOverlays, stopOverlays } = useMemo(
@@ -38,7 +39,7 @@ export function TrailPreviewMap({ trail, pack }: TrailPreviewMapProps): ReactEle
     route,
     activeStartM: 0,
     activeEndM: route.lengthM,
-    isTwinkling: true,
+    isTwinkling,
     spacingPx: COMPACT_BULB_SPACING_PX,
   });
 

@@ -9,7 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useBasemap } from './basemap/useBasemap';
 import type { MapPress } from './camera/findPressedItem';
 import type { MapPadding } from './camera/viewport';
-import { createFollowTarget, createLegTarget, createTrailTarget } from './camera/walkTargets';
+import {
+  createFollowTarget,
+  createLegTarget,
+  createTrailTarget,
+  getMinWalkZoom,
+} from './camera/walkTargets';
 import { useLightString } from './lightString/useLightString';
 import { MapCanvas } from './MapCanvas';
 import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
@@ -38,9 +43,6 @@ interface WalkMapProps {
   onCameraModeChange(mode: CameraMode): void;
   onStopPress(stopId: string): void;
 }
-
-/** Far enough out to frame a straight 20 km route on a small phone. */
-const MIN_ZOOM = 8;
 
 /** The map of a walk. Everything that it draws comes from `pack`. */
 export function WalkMap({
@@ -108,7 +110,7 @@ export function WalkMap({
       target={target}
       isCameraFree={cameraMode === 'free'}
       padding={padding}
-      minZoom={MIN_ZOOM}
+      minZoom={getMinWalkZoom(trailTarget)}
       onPress={handlePress}
       onGestureStart={() => onCameraModeChange('free')}
       onCameraChange={lightString.updateCamera}

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../state/hooks';
+import { selectPackDownload } from '../../state/packs/packsSlice';
 import { VoteOutcome } from '../favourites/VoteOutcome';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
@@ -18,11 +20,16 @@ import { TreatCard } from './TreatCard';
 import { useGuideChoice } from './useGuideChoice';
 import type { AvailableTrail } from './useTrailDetail';
 
+const LONG_NAME_LENGTH = 20;
+
 /** Trail Detail, once there is a trail to show. */
 export function TrailOverview(detail: AvailableTrail): ReactElement {
   const { trail, publishedTrail, pack, isUnpublished } = detail;
   const { t } = useTranslation();
   const guideChoice = useGuideChoice(detail);
+  const isDownloading = useAppSelector(
+    state => selectPackDownload(state, trail.id)?.status === 'downloading',
+  );
   // A download that finishes here must not reload the map.
   const [initialPack] = useState(pack);
   const isInitialPackCurrent = initialPack?.packVersion === trail.packVersion;
@@ -41,13 +48,17 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
     >
       <HeroScrollView
         title={trail.name}
-        hero={<TrailPreviewMap trail={trail} pack={basemapPack} />}
+        hero={<TrailPreviewMap trail={trail} pack={basemapPack} isTwinkling={!isDownloading} />}
       >
         <View>
           <AppText variant="caption" color="gold">
             {t(`trail.kinds.${trail.kind}`)}
           </AppText>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant="title"
+            style={trail.name.length > LONG_NAME_LENGTH && styles.longName}
+          >
             {trail.name}
           </AppText>
         </View>
@@ -68,3 +79,7 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  longName: { fontSize: 23, lineHeight: 31 },
+});

@@ -53,7 +53,7 @@ export const TrailRow = memo(function TrailRow({ trail }: TrailRowProps): ReactE
     >
       <RouteOutline coordinates={trail.routeOutline} size={68} />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={3}>
           {trail.name}
         </AppText>
         <Row gap="sm" isWrapping>

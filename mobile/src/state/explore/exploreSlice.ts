@@ -88,6 +88,8 @@ export const exploreSlice = createSlice({
   },
   selectors: {
     selectRequestedView: state => state.requestedView,
+    /** True if the user has moved the map away from the published trails, and only by hand. */
+    selectIsViewFree: state => state.requestedView === null && 'last' in state.storedViews,
     selectCachedTrails: state => state.cachedTrails,
   },
 });
@@ -95,4 +97,4 @@ export const exploreSlice = createSlice({
 export const { viewsRestored, viewRequested, overviewRequested, viewMoved, cachedTrailsRestored } =
   exploreSlice.actions;
 
-export const { selectRequestedView, selectCachedTrails } = exploreSlice.selectors;
+export const { selectRequestedView, selectIsViewFree, selectCachedTrails } = exploreSlice.selectors;

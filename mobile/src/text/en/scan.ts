@@ -9,7 +9,7 @@ export const scan = {
   opening: 'Finding the trail',
   malformedCode: 'A trail code has 8 letters and numbers',
   deniedTitle: 'The camera is off',
-  deniedMessage: 'Type the code from the poster below, or allow the camera in Settings.',
+  deniedMessage: 'Type the poster’s code below, or allow the camera in Settings.',
   unavailableTitle: 'No camera to use',
-  unavailableMessage: 'Type the code from the poster below.',
+  unavailableMessage: 'Type the poster’s code below.',
 };

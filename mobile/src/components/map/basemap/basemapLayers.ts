@@ -109,11 +109,10 @@ const SHAPE_LAYERS: TileLayer[] = [
     id: 'buildings',
     type: 'fill',
     'source-layer': TILE_LAYERS.buildings,
-    minzoom: 13,
     paint: {
       'fill-color': mapColors.building,
       'fill-outline-color': mapColors.buildingEdge,
-      'fill-opacity': interpolateByZoom(13, 0.3, 16, 1),
+      'fill-opacity': interpolateByZoom(14, 0.6, 16, 1),
     },
   },
 ];
@@ -133,12 +132,12 @@ const LABEL_LAYERS: TileLayer[] = [
     filter: ['has', 'name'],
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 280,
+      'symbol-spacing': 180,
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONT_STACK],
       'text-size': interpolateByZoom(15, 11, 17, 13),
       'text-letter-spacing': 0.04,
-      'text-max-angle': 22,
+      'text-max-angle': 35,
       // Beside the street, because the light string runs along its middle.
       'text-offset': [0, 1.9],
     },

@@ -3,8 +3,9 @@ import { getPointAt, sliceLine } from '@glimmerlane/core/geo/measuredLine';
 import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import type { LatLng, LngLat } from '@glimmerlane/core/model/geometry';
+import { PACK_TILE_ZOOM } from '@glimmerlane/core/model/tiles';
 import type { TrailDetail } from '@glimmerlane/core/model/trail';
-import { createPointTarget } from './cameraTarget';
+import { computeCamera, createPointTarget } from './cameraTarget';
 import type { CameraTarget } from './cameraTarget';
 import { offsetPosition } from './mercator';
 
@@ -13,6 +14,8 @@ export const FOLLOW_ZOOM = 17;
 const LOOK_AHEAD_M = 60;
 const STOP_APPROACH_M = 140;
 const NEXT_PIN_HEIGHT_PX = 56;
+/** What the Walk screen leaves uncovered on the smallest phone. */
+const SMALL_PHONE_FRAME = { width: 320, height: 200, top: 0, bottom: 0, left: 0, right: 0 };
 
 /** The part of `route` from the walker to the next stop. */
 interface Leg {
@@ -28,6 +31,11 @@ export function createTrailTarget({
 }: Pick<TrailDetail, 'routeGeometry' | 'stops'>): CameraTarget {
   const positions = [...routeGeometry.coordinates, ...stops.map(stop => toLngLat(stop.location))];
   return { bounds: computeBounds(positions), maxZoom: FOLLOW_ZOOM };
+}
+
+/** The pack's tiles end here. Only a trail too large to fit at that zoom goes further out. */
+export function getMinWalkZoom(trailTarget: CameraTarget): number {
+  return Math.min(PACK_TILE_ZOOM.min, computeCamera(trailTarget, SMALL_PHONE_FRAME, 0).zoom);
 }
 
 /** Frames a leg and the pin of its stop, for a walker with no position. */

@@ -29,10 +29,13 @@ const FLARE_IMAGES: MapImageName[] = ['flare_0', 'flare_1', 'flare_2', 'flare_3'
 /** From the socket on the wire to the centre of the glass. */
 const GLASS_OFFSET: [number, number] = [0, -8];
 
+/** Less dim in an overview, which is for seeing the rest of the trail. */
+const LATER_OPACITY = interpolateByZoom(15, 0.8, 17, 0.5);
+
 const SECTION_STYLES = {
-  later: { wireColor: mapColors.laterWire, wireWidth: 1.4, bulbScale: 0.68, bulbOpacity: 0.5 },
-  walked: { wireColor: mapColors.walkedWire, wireWidth: 1.6, bulbScale: 0.9, bulbOpacity: 1 },
-  active: { wireColor: mapColors.activeWire, wireWidth: 2.2, bulbScale: 1, bulbOpacity: 1 },
+  later: { wireColor: mapColors.laterWire, wireWidth: 1.4, bulbScale: 0.74 },
+  walked: { wireColor: mapColors.walkedWire, wireWidth: 1.6, bulbScale: 0.9 },
+  active: { wireColor: mapColors.activeWire, wireWidth: 2.2, bulbScale: 1 },
 };
 
 function filterSection(
@@ -53,7 +56,7 @@ function scaleByZoom(size: number): ExpressionSpecification {
 
 /** The wire and the bulbs of one section. */
 export function createSectionLayers(section: Section, range: ActiveRange): OverlayLayer[] {
-  const { wireColor, wireWidth, bulbScale, bulbOpacity } = SECTION_STYLES[section];
+  const { wireColor, wireWidth, bulbScale } = SECTION_STYLES[section];
   return [
     {
       id: `wire-${section}`,
@@ -73,7 +76,7 @@ export function createSectionLayers(section: Section, range: ActiveRange): Overl
         'icon-rotate': ['get', 'bearing'],
         'icon-size': scaleByZoom(bulbScale),
       },
-      paint: { 'icon-opacity': bulbOpacity },
+      paint: { 'icon-opacity': section === 'later' ? LATER_OPACITY : 1 },
     },
   ];
 }
