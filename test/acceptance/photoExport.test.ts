@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { EXIF_ORIENTATIONS } from '../support/exifOrientations';
 import { createSolidImage } from '../support/samplePhoto';
 import type { Phone } from './support/phone';
 import { openEditor, saveExport, storePhoto } from './support/photoEditor';
@@ -51,17 +52,7 @@ describe('a photo from the camera', () => {
     return contents.map(content => Buffer.from(content));
   }
 
-  // The corner of the stored pixels that each orientation displays at the top left.
-  test.each([
-    [1, 'northwest'],
-    [2, 'northeast'],
-    [3, 'southeast'],
-    [4, 'southwest'],
-    [5, 'northwest'],
-    [6, 'southwest'],
-    [7, 'southeast'],
-    [8, 'northeast'],
-  ])(
+  test.each(EXIF_ORIENTATIONS)(
     'with EXIF orientation %i is exported upright and unmirrored',
     async (orientation, gravity) => {
       const storedImage =

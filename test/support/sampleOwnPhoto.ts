@@ -3,7 +3,7 @@ import type { LocalPhoto } from '@glimmerlane/mobile/src/state/photos/ownPhoto';
 import { createSamplePack, createUuid } from './samplePack';
 
 const { pack } = createSamplePack();
-const stop = pack.stops.find(candidate => candidate.isPhotoPoint);
+const [stop] = pack.stops.filter(candidate => candidate.isPhotoPoint);
 
 /** The photo point of `createSamplePack()`. */
 export const SAMPLE_PHOTO_POINT = {

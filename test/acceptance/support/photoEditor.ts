@@ -1,4 +1,6 @@
 import { buffer } from 'node:stream/consumers';
+// Declares `window.runtime`.
+import type {} from '@glimmerlane/dev/preview/phone/main';
 import type { LocalPhoto } from '@glimmerlane/mobile/src/state/photos/ownPhoto';
 import { photoAdded } from '@glimmerlane/mobile/src/state/photos/photosSlice';
 import { createLocalPhoto } from '../../support/sampleOwnPhoto';

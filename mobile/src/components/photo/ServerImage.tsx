@@ -16,7 +16,7 @@ interface ServerImageProps {
   path: string;
   /** Sends the account's token, which every photo but an approved one requires. */
   isPrivate?: boolean;
-  /** A thumbnail is cropped to fill its parent. It offers no Retry, being inside a control. */
+  /** A thumbnail offers no Retry, because it is inside a control. */
   isThumbnail?: boolean;
   accessibilityLabel?: string;
   onLoad?(): void;
@@ -75,7 +75,7 @@ export function ServerImage({
           accessibilityIgnoresInvertColors
           url={settings.apiUrl + path}
           authorization={isPrivate && token !== null ? formatAuthorization(token) : null}
-          resizeMode={isThumbnail ? 'cover' : 'contain'}
+          resizeMode="contain"
           onLoad={handleLoad}
           onError={handleError}
           style={StyleSheet.absoluteFill}

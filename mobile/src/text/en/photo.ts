@@ -29,7 +29,6 @@ export const photo = {
   },
   editor: {
     title: 'Decorate',
-    shortTitle: 'Edit',
     undo: 'Undo',
     redo: 'Redo',
     retake: 'Retake',

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { selectIsForeground } from '../../../state/device/deviceSlice';
 import { useAppSelector, useServices } from '../../../state/hooks';
 import { colors, spacing, targetSizes } from '../../../theme/theme';
 import { AppText } from '../../kit/AppText';
+import { BackButton } from '../../kit/BackButton';
 import { EmptyState } from '../../kit/EmptyState';
 import { IconButton } from '../../kit/IconButton';
 import { layout } from '../../kit/layout';
@@ -28,7 +29,6 @@ const TIMER_SECONDS = [0, 3, 10];
 /** The viewfinder with its controls. The camera permission must already be granted. */
 export function PhotoCamera({ onCapture }: PhotoCameraProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { Viewfinder } = useServices().device.camera;
   const isForeground = useAppSelector(selectIsForeground);
   const isActive = useIsFocused() && isForeground;
@@ -65,15 +65,9 @@ export function PhotoCamera({ onCapture }: PhotoCameraProps): ReactElement {
 
   return (
     <>
-      <Row gap="sm" style={styles.options}>
-        <IconButton
-          icon="arrow-left"
-          variant="plain"
-          color="text"
-          accessibilityLabel={t('common.back')}
-          onPress={navigation.goBack}
-          style={styles.backButton}
-        />
+      <Row gap="xs" style={styles.options}>
+        <BackButton />
+        <View style={layout.fill} />
         <CameraOption
           label={t(isFlashOn ? 'photo.camera.flashOn' : 'photo.camera.flashOff')}
           icon={isFlashOn ? 'flash' : 'flash-off'}
@@ -148,7 +142,6 @@ export function PhotoCamera({ onCapture }: PhotoCameraProps): ReactElement {
 
 const styles = StyleSheet.create({
   options: { padding: spacing.xs, paddingRight: spacing.md, paddingBottom: spacing.sm },
-  backButton: { marginRight: 'auto' },
   hint: { paddingTop: spacing.sm },
   controls: { justifyContent: 'space-evenly', paddingVertical: spacing.md },
   spacer: { width: targetSizes.large },

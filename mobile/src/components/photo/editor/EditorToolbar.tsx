@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/theme';
+import { AppText } from '../../kit/AppText';
+import { BackButton } from '../../kit/BackButton';
 import { IconButton } from '../../kit/IconButton';
+import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import type { DecorationEditor } from './useDecorationEditor';
 
@@ -15,7 +20,16 @@ export function EditorToolbar({ editor }: EditorToolbarProps): ReactElement {
     decoration: { stickers },
   } = editor;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.toolbar}>
+      <BackButton />
+      {/* A small phone has room for the title or the sticker's buttons, but not both. */}
+      <View style={layout.fill}>
+        {!selectedSticker && (
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {t('photo.editor.title')}
+          </AppText>
+        )}
+      </View>
       {selectedSticker && (
         <>
           <IconButton
@@ -51,3 +65,7 @@ export function EditorToolbar({ editor }: EditorToolbarProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { padding: spacing.xs },
+});

@@ -47,6 +47,7 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
         label={t('photo.editor.retake')}
         isDisabled={isExporting}
         onPress={retakePhoto}
+        style={styles.secondaryAction}
       />
       <Button
         variant="secondary"
@@ -54,6 +55,7 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
         accessibilityLabel={t('photo.saveToPhone')}
         isDisabled={isExporting}
         onPress={() => void saveToPhone(photo)}
+        style={styles.secondaryAction}
       />
       <Button
         label={t('photo.editor.submit')}
@@ -67,13 +69,8 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
   return (
     <View style={[layout.fill, isExporting && styles.inert]}>
       {exporter}
-      <Screen
-        // With a sticker selected, the toolbar leaves a small phone no room for the title.
-        title={t(editor.selectedSticker ? 'photo.editor.shortTitle' : 'photo.editor.title')}
-        headerAction={<EditorToolbar editor={editor} />}
-        footer={footer}
-        isScrollable={false}
-      >
+      <Screen footer={footer} isScrollable={false}>
+        <EditorToolbar editor={editor} />
         {photo.reason !== null && (
           <View style={styles.refusal}>
             <Banner tone="error" message={t('photo.editor.refused', { reason: photo.reason })} />
@@ -101,7 +98,8 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  submit: { flexGrow: 1 },
+  secondaryAction: { flexGrow: 1 },
+  submit: { flexGrow: 4 },
   refusal: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   inert: { pointerEvents: 'none' },
 });

@@ -39,9 +39,10 @@ export function SubmittedPhoto({ photo }: SubmittedPhotoProps): ReactElement {
           label={t('photo.saveToPhone')}
           isLoading={exporter !== null}
           onPress={() => void saveToPhone(photo)}
+          style={styles.action}
         />
       )}
-      <Button label={t('common.done')} onPress={navigation.goBack} style={styles.done} />
+      <Button label={t('common.done')} onPress={navigation.goBack} style={styles.action} />
     </Row>
   );
 
@@ -87,6 +88,6 @@ export function SubmittedPhoto({ photo }: SubmittedPhotoProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  done: { flexGrow: 1 },
+  action: { flexGrow: 1 },
   picture: { flex: 1, minHeight: 200 },
 });

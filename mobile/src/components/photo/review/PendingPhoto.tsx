@@ -2,10 +2,11 @@ import type { Photo, ReviewInput } from '@glimmerlane/core/model/photo';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReviewPhotoMutation } from '../../../state/queries/photoQueries';
 import { spacing } from '../../../theme/theme';
 import { Button } from '../../kit/Button';
+import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { showErrorToast } from '../../kit/showToast';
 import { ServerImage } from '../ServerImage';
@@ -30,14 +31,14 @@ export function PendingPhoto({ photo }: PendingPhotoProps): ReactElement {
 
   return (
     <>
-      <View style={styles.picture}>
+      <ScrollView style={layout.fill} contentContainerStyle={styles.picture}>
         <ServerImage
           path={photo.imageUrl}
           isPrivate
           accessibilityLabel={t('photo.review.photoLabel')}
           onLoad={handleImageLoad}
         />
-      </View>
+      </ScrollView>
       <View style={styles.form}>
         <ReasonField value={reason} onChangeText={setReason} />
         <Row gap="sm" isWrapping>
@@ -66,7 +67,8 @@ export function PendingPhoto({ photo }: PendingPhotoProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { flex: 1, overflow: 'hidden' },
+  // With large text the picture scrolls, rather than becoming too small to judge.
+  picture: { flexGrow: 1, minHeight: 260 },
   form: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   decision: { flexGrow: 1 },
 });

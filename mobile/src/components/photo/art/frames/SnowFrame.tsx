@@ -38,7 +38,7 @@ export function SnowFrame({ size }: FrameProps): ReactElement {
   );
   const flakes = mirrorPlacements(
     size,
-    divideLength(height - 300, 105).map(y => ({ x: 44, y: y + 110 })),
+    divideLength(height - 300, 105).map(y => ({ x: 36, y: y + 110 })),
   );
   return (
     <>
