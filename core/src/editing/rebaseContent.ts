@@ -41,6 +41,19 @@ export function applyFittedRadii(
   return { ...content, stops };
 }
 
+/** Omits each submitted text that the server has, so that it cannot hide a later rewording. */
+export function omitSavedLineTexts(
+  content: DraftContent,
+  submittedContent: DraftContent,
+  { cachedDraft, latestDraft }: DraftUpdate,
+): DraftContent['lineTexts'] {
+  const lineTexts = { ...content.lineTexts };
+  for (const { id, text } of [...(cachedDraft?.guideLines ?? []), ...latestDraft.guideLines]) {
+    if (lineTexts[id] === text && submittedContent.lineTexts[id] === text) delete lineTexts[id];
+  }
+  return lineTexts;
+}
+
 /**
  * Moves `content`, an edit of `cachedDraft`, onto `latestDraft`. Returns null if saving the result
  * would overwrite an edit in `latestDraft`; the results of route generation are not edits.

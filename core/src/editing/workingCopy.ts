@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { TrailDraft } from '../model/draft';
 import { draftContentSchema, EMPTY_CONTENT, toDraftContent } from './draftContent';
-import { applyFittedRadii, isContentSaved, rebaseContent } from './rebaseContent';
+import {
+  applyFittedRadii,
+  isContentSaved,
+  omitSavedLineTexts,
+  rebaseContent,
+} from './rebaseContent';
 import type { DraftUpdate } from './rebaseContent';
 
 /** One device's copy of a draft, and how it relates to the server's. */
@@ -55,7 +60,11 @@ export function beginSubmission(copy: WorkingCopy): WorkingCopy {
 
 /** Text stays as typed: the server's trimmed version must not replace it mid-sentence. */
 export function confirmSubmission(copy: WorkingCopy, update: DraftUpdate): WorkingCopy {
-  const content = applyFittedRadii(copy.content, copy.submittedContent?.stops ?? [], update);
+  const submittedContent = copy.submittedContent ?? copy.content;
+  const content = {
+    ...applyFittedRadii(copy.content, submittedContent.stops, update),
+    lineTexts: omitSavedLineTexts(copy.content, submittedContent, update),
+  };
   return { ...copy, content, baseRevision: update.latestDraft.revision, submittedContent: null };
 }
 

@@ -1,4 +1,4 @@
-import { parseDraftContent } from '@glimmerlane/core/editing/draftValidation';
+import { applyLineTexts, parseDraftContent } from '@glimmerlane/core/editing/draftValidation';
 import { isContentSaved } from '@glimmerlane/core/editing/rebaseContent';
 import {
   beginSubmission,
@@ -144,4 +144,16 @@ test('a confirmed save keeps trailing whitespace in the editor', () => {
   device.saveAllEdits();
 
   expect(device.copy.content.description).toBe('Park at the ');
+});
+
+test('a line whose edit was undone follows a renamed stop again', () => {
+  const { server, device } = createDevices();
+  const line = server.getDraft().guideLines.find(({ text }) => text.includes('Stop 2'));
+  device.applyEdit({ type: 'setLineText', lineId: line.id, text: line.text });
+
+  device.applyEdit({ type: 'updateStop', stopId: createUuid(2), changes: { name: 'The Manor' } });
+  device.saveAllEdits();
+
+  const shownLines = applyLineTexts(device.copy.content, server.getDraft().guideLines);
+  expect(shownLines.find(({ id }) => id === line.id).text).toContain('The Manor');
 });
