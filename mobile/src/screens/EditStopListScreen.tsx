@@ -10,6 +10,9 @@ import { EditorScreen } from '../components/organise/EditorScreen';
 import { StopListRow } from '../components/organise/stops/StopListRow';
 import type { ScreenProps } from '../navigation/routes';
 
+/** The default keeps all 100 rows mounted, which slows each reorder. */
+const RENDERED_SCREEN_COUNT = 5;
+
 export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>): ReactElement {
   const { t } = useTranslation();
   const { trailId, content } = useDraft();
@@ -34,6 +37,7 @@ export function EditStopListScreen({ navigation }: ScreenProps<'EditStopList'>):
     <EditorScreen title={t('organise.stopList.title')} isScrollable={false}>
       <FlatList
         data={content.stops}
+        windowSize={RENDERED_SCREEN_COUNT}
         ListEmptyComponent={
           <EmptyState
             icon="map-marker-plus-outline"

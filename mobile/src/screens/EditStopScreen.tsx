@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/kit/Button';
-import { layout } from '../components/kit/layout';
 import { Row } from '../components/kit/Row';
 import { useDraft } from '../components/organise/draftContext';
 import { EditorScreen } from '../components/organise/EditorScreen';
@@ -21,16 +21,16 @@ export function EditStopScreen({ navigation, route }: ScreenProps<'EditStop'>): 
   const { stop, index } = draftStop;
   const nextStop = stops.at(index + 1);
   const footer = (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping>
       {nextStop && (
         <Button
           variant="secondary"
           label={t('organise.stop.next')}
-          style={layout.fill}
+          style={styles.footerButton}
           onPress={() => navigation.setParams({ stopId: nextStop.id })}
         />
       )}
-      <Button label={t('common.done')} style={layout.fill} onPress={navigation.goBack} />
+      <Button label={t('common.done')} style={styles.footerButton} onPress={navigation.goBack} />
     </Row>
   );
   return (
@@ -45,3 +45,7 @@ export function EditStopScreen({ navigation, route }: ScreenProps<'EditStop'>): 
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footerButton: { flexGrow: 1 },
+});

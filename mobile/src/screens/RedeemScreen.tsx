@@ -1,9 +1,11 @@
 import { redemptionInputSchema } from '@glimmerlane/core/model/claim';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toApiFailure } from '../api/ApiError';
 import { AppText } from '../components/kit/AppText';
 import { Button } from '../components/kit/Button';
 import { FormTextField } from '../components/kit/FormTextField';
@@ -18,6 +20,8 @@ export function RedeemScreen({ route }: ScreenProps<'Redeem'>): ReactElement {
   const { trailId } = route.params;
   const { t } = useTranslation();
   const [redeemClaim, redemption] = useRedeemClaimMutation();
+  /** The code of the last request, if no reply came. The server may have redeemed it. */
+  const [unansweredCode, setUnansweredCode] = useState<string | null>(null);
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(redemptionInputSchema),
     defaultValues: { code: '' },
@@ -25,7 +29,11 @@ export function RedeemScreen({ route }: ScreenProps<'Redeem'>): ReactElement {
 
   const submitCode = handleSubmit(async ({ code }) => {
     const { error } = await redeemClaim({ trailId, code });
-    if (error) setError('code', { message: describeError(error) });
+    const failureCode = error && toApiFailure(error).code;
+    const mayBeOwnAttempt = failureCode === 'already_redeemed' && unansweredCode === code;
+    setUnansweredCode(failureCode === 'unreachable' ? code : null);
+    if (mayBeOwnAttempt) setError('code', { message: t('organise.redeem.usedByLastTry') });
+    else if (error) setError('code', { message: describeError(error) });
     else reset();
   });
 

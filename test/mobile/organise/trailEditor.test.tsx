@@ -71,6 +71,19 @@ describe('the map', () => {
     expect(phone.getDraft().content.stops[1].radiusM).toBe(30);
   });
 
+  test('a radius that the route widened is reported', async () => {
+    const trail = await createRoutedTrail(fixture.owner);
+    // The in-memory server routes through the pins, so it never widens one by itself.
+    const { stops, route } = fixture.server.state.trails.get(trail.id).document;
+    stops[1].radiusM = 40;
+    route.stopSnaps[1].widenedFromRadiusM = 25;
+    await openTrailEditor(fixture, trail);
+
+    await pressButton(/^Stops and route/);
+
+    expect(await screen.findByText(/^We widened the radius of House 2/)).toBeVisible();
+  });
+
   test('typing in a stop does not render the map below it', async () => {
     await openSection(/^Stops and route/);
     await pressMap(SECOND_STOP_POINT);
@@ -104,6 +117,26 @@ describe('reordering', () => {
     await pressButton('Move the stop');
 
     expect(listStopNames(phone)).toEqual(['House 2', 'House 3', 'House 1']);
+  });
+});
+
+test('a stop’s fields are saved on the server', async () => {
+  const phone = await openSection(/^Stops and route/);
+  await pressMap(SECOND_STOP_POINT);
+  await pressButton(/House 2/);
+  await pressButton('Next stop');
+
+  await fillField('Look out for', 'A robin');
+  await fillField('About the display', 'Made by Gran');
+  await fillField('Story chapter', 'Once upon a time');
+  fireEvent.press(screen.getByRole('switch', { name: /Photo point/ }));
+
+  await phone.waitForStatus('saved');
+  expect((await fixture.owner.getDraft(phone.trailId)).stops[2]).toMatchObject({
+    lookFor: 'A robin',
+    about: 'Made by Gran',
+    chapterText: 'Once upon a time',
+    isPhotoPoint: true,
   });
 });
 

@@ -19,7 +19,7 @@ export function MapToolbar({ isMoving, onPlaceAtCentre }: MapToolbarProps): Reac
   const navigation = useStackNavigation();
   const { trailId } = useDraft();
   return (
-    <Row gap="sm" style={styles.toolbar}>
+    <Row gap="sm" isWrapping style={styles.toolbar}>
       <IconButton
         icon="arrow-left"
         accessibilityLabel={t('common.back')}
@@ -41,7 +41,6 @@ export function MapToolbar({ isMoving, onPlaceAtCentre }: MapToolbarProps): Reac
       />
       <Button
         variant="secondary"
-        icon="format-list-numbered"
         label={t('organise.map.list')}
         style={floatingShadow}
         onPress={() => navigation.navigate('EditStopList', { trailId })}

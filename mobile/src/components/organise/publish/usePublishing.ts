@@ -7,7 +7,7 @@ import { usePublishTrailMutation } from '../../../state/queries/organiserQueries
 import { describeError } from '../../../text/describeError';
 import { useDraft } from '../draftContext';
 
-export type PublishStage = 'blocked' | 'ready' | 'building' | 'live';
+type PublishStage = 'blocked' | 'ready' | 'building' | 'live';
 
 interface Publishing {
   stage: PublishStage;

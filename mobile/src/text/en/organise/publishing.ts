@@ -75,6 +75,7 @@ export const publishing = {
     intro: 'Type the code on the family’s screen. Each code works once.',
     code: 'Treat code',
     submit: 'Redeem',
+    usedByLastTry: 'That code is now used, probably by your last try when the signal dropped.',
     successTitle: 'Hand over the treat!',
     successMessage: 'Code {{code}} is now used.',
     next: 'Next code',
