@@ -41,6 +41,12 @@ test('the story trail has a stretch beside the main road', () => {
   expect(storyPack.busyZones.map(zone => zone.kind)).toContain('alongside');
 });
 
+test('the story trail crosses the main road', () => {
+  const texts = storyPack.guideLines.map(line => line.text);
+
+  expect(texts).toContainEqual(expect.stringContaining('cross Ludlow Road'));
+});
+
 test('no two buildings overlap', async () => {
   // Attached houses share a wall, and rounding their coordinates leaves slivers along it.
   const { rows } = await stack.pool.query(

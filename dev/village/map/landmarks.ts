@@ -30,7 +30,7 @@ export const LANDMARKS: Feature[] = [
   createLandmark(
     'The Toll House',
     'house',
-    'Ludlow Road',
+    'Toll Walk',
     '196,-44 202,-44 206,-40 206,-30 192,-30 192,-40',
   ),
   createLandmark(

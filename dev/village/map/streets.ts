@@ -23,7 +23,7 @@ const MAIN_ROAD = { highway: 'primary', name: 'Ludlow Road', lit: 'yes', maxspee
 const COUNTRY_LANE = { highway: 'unclassified', lit: 'no' };
 const LIT_PATH = { highway: 'footway', lit: 'yes' };
 const UNLIT_PATH = { highway: 'path', lit: 'no' };
-const PAVEMENT = { ...LIT_PATH, footway: 'sidewalk' };
+const PAVEMENT = { ...LIT_PATH, footway: 'sidewalk', name: 'Toll Walk' };
 const BRIDGE = { bridge: 'yes', layer: '1' };
 
 /** Earlier streets get the corner plots. */
