@@ -14,7 +14,8 @@ export interface EncodedPhoto {
 
 const MAX_MEGAPIXEL_COUNT = 25;
 const THUMBNAIL_LONG_EDGE_PX = 480;
-const IMAGE_QUALITY = 88;
+/** Optimised Huffman coding needs a second pass over the whole image, held in memory. */
+const IMAGE_JPEG_OPTIONS = { quality: 88, optimiseCoding: false };
 const THUMBNAIL_QUALITY = 78;
 
 /** JPEG and PNG, in hexadecimal. Checked first, so that no other decoder sees untrusted bytes. */
@@ -62,7 +63,7 @@ export function encodePhoto(imagePath: string): Promise<EncodedPhoto> {
     const { data, info } = await decodeUpright(await readFile(imagePath));
     const { width, height, channels } = info;
     const raw = { width, height, channels };
-    const image = await sharp(data, { raw }).jpeg({ quality: IMAGE_QUALITY }).toBuffer();
+    const image = await sharp(data, { raw }).jpeg(IMAGE_JPEG_OPTIONS).toBuffer();
     const thumbnail = await sharp(data, { raw })
       .resize(THUMBNAIL_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX, {
         fit: 'inside',
