@@ -25,7 +25,14 @@ export function beginDiversion(
   reason: Diversion['reason'],
   stop = getStopAhead(state) ?? state.unvisitedStops[0],
 ): void {
-  state.diversion = { reason, stop, detour: null, plannedFrom: null, isOutsideArea: false };
+  state.diversion = {
+    reason,
+    stop,
+    detour: null,
+    plannedFrom: null,
+    isOutsideArea: false,
+    toldToTurnAtM: -Infinity,
+  };
 }
 
 export function cancelDiversion(state: EngineState): void {

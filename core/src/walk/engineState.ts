@@ -35,6 +35,8 @@ export interface Diversion {
   /** Where a detour was last sought; null until the first attempt. */
   plannedFrom: Point | null;
   isOutsideArea: boolean;
+  /** The distance walked when the guide last said to turn round. */
+  toldToTurnAtM: number;
 }
 
 /** A halt at a stop. */

@@ -25,6 +25,8 @@ import { dropTurnsAt, listDue } from './guideLines';
 const END_REACH_M = 10;
 /** Outside the pack's area, a detour is sought again after moving this far. */
 const RETRY_DISTANCE_M = 30;
+/** A family that walks on is told to turn round again only after this distance. */
+const TURN_ROUND_INTERVAL_M = 70;
 
 const OPENING_LINES: Record<Diversion['reason'], StockLineKey> = {
   strayed: 'offRoute',
@@ -92,14 +94,18 @@ function planDiversion(transition: Transition, diversion: Diversion, fix: Fix): 
       ? planDetourToLeg(trail, fix, progressM, stop.atRouteM)
       : planDetourTo(trail, fix, stop.atRouteM);
   const isOutsideArea = trail.planDetour !== null && detour === null;
-  state.diversion = { ...diversion, detour, isOutsideArea, plannedFrom: fix.point };
+  const { distanceM } = state.progress;
+  const mustTurnRound =
+    detour !== null &&
+    distanceM - diversion.toldToTurnAtM >= TURN_ROUND_INTERVAL_M &&
+    startsBehind(detour, state.odometer?.headingDeg ?? null);
+  const toldToTurnAtM = mustTurnRound ? distanceM : diversion.toldToTurnAtM;
+  state.diversion = { ...diversion, detour, isOutsideArea, plannedFrom: fix.point, toldToTurnAtM };
 
   if (plannedFrom === null || isOutsideArea !== wasOutsideArea) {
     sayStockLine(transition, isOutsideArea ? 'outsideArea' : OPENING_LINES[reason]);
   }
-  if (detour && startsBehind(detour, state.odometer?.headingDeg ?? null)) {
-    sayStockLine(transition, 'uTurn');
-  }
+  if (mustTurnRound) sayStockLine(transition, 'uTurn');
 }
 
 function followDetour(transition: Transition, diversion: Diversion, fix: Fix): void {

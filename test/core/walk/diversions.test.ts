@@ -34,6 +34,12 @@ describe('leaving the route', () => {
     expect(engine.listEffects()).toEqual(['turn-1', 'offRoute', 'uTurn', 'right', 'backOnRoute']);
   });
 
+  test('a family that walks on is not told to turn round every few steps', () => {
+    const engine = startEngine(TRAIL, { planDetour });
+    engine.walkAlong('120,0 290,0');
+    expect(engine.listEffects().filter(name => name === 'uTurn')).toHaveLength(1);
+  });
+
   test('the way back is drawn along streets', () => {
     const engine = startEngine(TRAIL, { planDetour });
     engine.walkAlong('120,0 240,0');

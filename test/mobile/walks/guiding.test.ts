@@ -58,6 +58,28 @@ describe('one voice at a time', () => {
     expect(walk.listPlayedClips()).toEqual(['greeting', 'chapter-1', 'turn-1']);
   });
 
+  test('a chapter asked for during a turn waits for it', async () => {
+    const walk = await startSampleWalk();
+    walk.walkAlong('150,0 194,0', leaveClipPlaying);
+
+    walk.walkController.playChapter(walk.walkId, walk.pack.stops[0].id);
+    expect(walk.listPlayedClips().at(-1)).toBe('turn-1');
+
+    walk.controls.endClip();
+    expect(walk.listPlayedClips().at(-1)).toBe('chapter-1');
+  });
+
+  test('the way from the first stop is still said after its chapter', async () => {
+    const turns = [{ atRouteM: 0.5, text: 'Go left as you face the lights.' }];
+    const walk = await startSampleWalk({ packOptions: { turns, stopDistancesM: [0, 280, 400] } });
+    walk.emitReading([0, 0]);
+
+    walk.walkController.playChapter(walk.walkId, walk.pack.stops[0].id);
+    walk.endAllClips();
+
+    expect(walk.listPlayedClips().slice(-3)).toEqual(['chapter-1', 'approach-1', 'turn-1']);
+  });
+
   test('crowded stops share one chime', async () => {
     const walk = await startSampleWalk({ packOptions: { stopDistancesM: [60, 62, 400] } });
 

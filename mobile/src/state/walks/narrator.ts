@@ -15,8 +15,8 @@ export interface Narrator {
   queue: SpeechQueue;
   /** What the guide says unasked. While muted it is only captioned. */
   announce(walkId: string, selectUtterances: UtteranceSelector): void;
-  /** What the family asked to hear. It plays at once, muted or not. */
-  playRequested(walkId: string, selectUtterances: UtteranceSelector): void;
+  /** For what the family asks to hear, which goes to `queue` whether muted or not. */
+  listUtterances(walkId: string, selectUtterances: UtteranceSelector): Utterance[];
   /** Repeats the current line. False if there is none. */
   sayAgain(): boolean;
   /** Clears the caption if its line has ended and no longer applies. */
@@ -67,8 +67,7 @@ export function createNarrator({ store, services }: StoreContext): Narrator {
         queue.enqueue(utterances);
       }
     },
-    playRequested: (walkId, selectUtterances) =>
-      queue.replace(listUtterances(walkId, selectUtterances)),
+    listUtterances,
     sayAgain() {
       const utterance = findCurrentLine();
       if (utterance) queue.replace([utterance]);

@@ -24,12 +24,18 @@ export interface SpeechQueue {
   enqueue(utterances: Utterance[]): void;
   /** For a tap: discards what is playing or queued, then plays `utterances` in the given order. */
   replace(utterances: Utterance[]): void;
+  /** For a tap on a chapter: plays it after any direction, and defers a stop's lines until it ends. */
+  interject(utterances: Utterance[]): void;
   /** Stops or dequeues each utterance that matches. */
   remove(predicate: (utterance: Utterance) => boolean): void;
 }
 
 export function compareByPriority(first: Utterance, second: Utterance): number {
   return PRIORITIES.indexOf(first.priority) - PRIORITIES.indexOf(second.priority);
+}
+
+function isUrgent({ priority }: Utterance): boolean {
+  return priority === 'busyRoad' || priority === 'turn';
 }
 
 /** Keeps the newest of each id, so that crowded stops share one chime and one cheer. */
@@ -105,6 +111,14 @@ export function createSpeechQueue(
     replace(utterances) {
       pending = utterances.slice(1);
       switchTo(utterances.at(0));
+    },
+    interject(utterances) {
+      const interrupted = playback && !isUrgent(playback.utterance) ? [playback.utterance] : [];
+      const deferred = [...interrupted, ...pending]
+        .filter(utterance => !isUrgent(utterance) && utterance.kind === 'guideLine')
+        .map((utterance): Utterance => ({ ...utterance, priority: 'story' }));
+      pending = [...pending.filter(isUrgent), ...utterances, ...deferred];
+      if (!playback || interrupted.length > 0) playNext();
     },
     remove(predicate) {
       pending = pending.filter(utterance => !predicate(utterance));

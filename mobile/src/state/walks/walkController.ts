@@ -72,6 +72,7 @@ function removeId(ids: string[], removedId: string): string[] {
 export function createWalkController(context: StoreContext): WalkController {
   const { dispatch } = context.store;
   const narrator = createNarrator(context);
+  const { queue, listUtterances } = narrator;
   const getSession = ownWalkSession(context, narrator);
   ownTracking(context, event => getSession()?.handleEvent(event));
   pauseInBackground(context);
@@ -114,19 +115,19 @@ export function createWalkController(context: StoreContext): WalkController {
       if (!narrator.sayAgain()) getSession()?.sayStockLine('straight');
     },
     playLines: (walkId, lineIds) =>
-      narrator.playRequested(walkId, utterances => lineIds.flatMap(utterances.getGuideLine)),
+      queue.replace(listUtterances(walkId, clips => lineIds.flatMap(clips.getGuideLine))),
     playChapter: (walkId, stopId) =>
-      narrator.playRequested(walkId, utterances => utterances.getChapter(stopId)),
+      queue.interject(listUtterances(walkId, clips => clips.getChapter(stopId))),
     playSample: (path, durationMs) =>
-      narrator.queue.replace([
+      queue.replace([
         { kind: 'sample', id: path, path, durationMs, text: null, priority: 'story' },
       ]),
-    stopPlayback: () => narrator.queue.remove(({ priority }) => priority === 'story'),
+    stopPlayback: () => queue.remove(({ kind }) => kind === 'chapter' || kind === 'sample'),
 
     setPocketMode: isPocketMode => void dispatch(walkSettingsChanged({ isPocketMode })),
     setMuted(isMuted) {
       dispatch(walkSettingsChanged({ isMuted }));
-      if (isMuted) narrator.queue.replace([]);
+      if (isMuted) queue.replace([]);
     },
   };
 }
