@@ -119,3 +119,23 @@ test.each([2, 2.625, 3])(
     }
   },
 );
+
+test('the postcard has the same lettering in the export as in the editor', async () => {
+  const phone = await stack.openPhone();
+  await storePhoto(phone, { decoration: { frameId: 'postcard', stickers: [] } });
+  await openEditor(phone);
+  const images = [
+    await phone.page.getByTestId('editor-canvas').screenshot(),
+    await saveExport(phone),
+  ];
+
+  const [editorCaption, exportCaption] = await Promise.all(
+    images.map(async image => {
+      const captionArea = { left: 30, top: 680, width: 540, height: 60 };
+      const caption = await sharp(image).resize(600, 800).extract(captionArea).png().toBuffer();
+      return (await decodePixels(caption)).measureRegion(isRed);
+    }),
+  );
+
+  expect(Math.abs(exportCaption.width - editorCaption.width)).toBeLessThan(0.015);
+});

@@ -26,7 +26,7 @@ export function BrowserViewfinder({
       }
       const frame = feedRef.current?.drawFrame();
       if (!frame) throw new Error('takePhoto was called before the first frame');
-      return URL.createObjectURL(await encodeJpeg(frame.canvas, CAPTURE_QUALITY));
+      return URL.createObjectURL(encodeJpeg(frame.canvas, CAPTURE_QUALITY));
     },
   }));
 

@@ -15,9 +15,11 @@ export function drawToCanvas(
 }
 
 /** `quality` is from 0 to 1. */
-export function encodeJpeg(canvas: HTMLCanvasElement, quality: number): Promise<Blob> {
-  // `toBlob` encodes only in idle time, which takes seconds while anything animates.
-  return fetchBlob(canvas.toDataURL('image/jpeg', quality));
+export function encodeJpeg(canvas: HTMLCanvasElement, quality: number): Blob {
+  // `toBlob` encodes only in idle time, which is scarce while anything animates.
+  const binary = atob(canvas.toDataURL('image/jpeg', quality).split(',')[1]);
+  const bytes = new Uint8Array(binary.length).map((_, index) => binary.charCodeAt(index));
+  return new Blob([bytes], { type: 'image/jpeg' });
 }
 
 export async function fetchBlob(url: string, options?: RequestInit): Promise<Blob> {
