@@ -71,6 +71,8 @@ export interface EngineState {
   routeStatus: RouteStatus;
   /** The time of the first of a run of fixes that are too far from the route. */
   awaySinceMs: number | null;
+  /** The time of the fix that last brought the family back to the route. */
+  rejoinedAtMs: number;
   /** Where the family turned round, until they have gone far enough to change `routeStatus`. */
   turnedAt: Point | null;
   diversion: Diversion | null;
@@ -97,6 +99,7 @@ export const UNLOCATED_STATE = {
   tracker: null,
   routeStatus: 'onRoute',
   awaySinceMs: null,
+  rejoinedAtMs: -Infinity,
   turnedAt: null,
   diversion: null,
   stand: null,

@@ -20,6 +20,9 @@ const REWALK_DISTANCE_M = 35;
 const MIN_SPEAKING_PROBABILITY = 0.6;
 /** Further from the estimate than this, the family may be leaving the route. */
 const MAX_SPEAKING_ERROR: Tolerance = { baseM: 12, sigmaCount: 2.5 };
+/** A family on its way back may only be passing this part of the route, so must come nearer. */
+const MAX_REJOINING_ERROR: Tolerance = { baseM: 1, sigmaCount: 1.5 };
+const REJOINING_DURATION_MS = 15_000;
 
 /** Lines before the returned distance are behind the family. */
 export function getPassedBeforeM(progressM: number): number {
@@ -65,7 +68,8 @@ export function sayDueLines(transition: Transition, fix: Fix): void {
   const { progressM, forwardProbability } = state.tracker.estimate;
   if (forwardProbability < MIN_SPEAKING_PROBABILITY) return;
   const errorM = measurePointDistance(fix.point, getPointAt(trail.route, progressM));
-  if (errorM > getToleranceM(MAX_SPEAKING_ERROR, fix)) return;
+  const isRejoining = fix.timeMs - state.rejoinedAtMs < REJOINING_DURATION_MS;
+  if (errorM > getToleranceM(isRejoining ? MAX_REJOINING_ERROR : MAX_SPEAKING_ERROR, fix)) return;
 
   state.rewalkFromM = Math.min(state.rewalkFromM, progressM + REWALK_DISTANCE_M);
   const { turn, approachStop } = trail.lines;

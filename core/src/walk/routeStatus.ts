@@ -71,6 +71,7 @@ export function locateOnRoute(transition: Transition, fix: Fix): void {
     : startTracker(surroundings, fix, getRouteProgressM(state));
   state.progress = { ...state.progress, progressM: state.tracker.estimate.progressM };
   state.awaySinceMs = null;
+  if (state.routeStatus === 'offRoute') state.rejoinedAtMs = fix.timeMs;
   // A detour may use the route in either direction.
   if (state.diversion || state.routeStatus === 'offRoute') state.routeStatus = 'onRoute';
   else checkDirection(transition, fix, state.tracker.estimate);

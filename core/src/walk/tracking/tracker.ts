@@ -18,7 +18,7 @@ const MIN_PREDICTION_S = 0.6;
 /** After a longer gap the family may have halted or turned, so they are located afresh. */
 const MAX_PREDICTION_S = 9;
 /** A longer jump is believed at once. */
-const MAX_OUTLIER_M = 35;
+const MAX_OUTLIER_M = 70;
 /** The track is lost when the estimate is this many sigmas from where the route passes the fix. */
 const LOST_TRACK_SIGMAS = 3.5;
 
