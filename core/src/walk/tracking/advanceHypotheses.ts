@@ -10,6 +10,8 @@ const HALT_RATE = 0.003;
 const SET_OFF_RATE = 0.04;
 /** Where both directions explain the fixes, as in a cul-de-sac, the backward one fades this fast. */
 const BACKWARD_DECAY_RATE = 0.04;
+/** Less probable moves are skipped, to save work. */
+const MIN_MOVE_PROBABILITY = 1e-5;
 /** Errors follow a Student's t distribution, so that one odd fix rules nothing out. */
 const DEGREES_OF_FREEDOM = 14;
 
@@ -86,10 +88,11 @@ export function advanceHypotheses(
     if (stayingWeight > 0) addMove(from, from.atRouteM, stayingWeight, 1);
     for (const { lengthM, probability } of steps) {
       const atRouteM = Math.min(from.atRouteM + from.direction * lengthM, grid.length - 1);
-      if (atRouteM < 0) break;
+      const prior = movingWeight * probability;
+      if (atRouteM < 0 || prior < MIN_MOVE_PROBABILITY) continue;
       const hazard =
         chanceHaltHazard + Math.abs(grid[atRouteM].haltHazard - grid[from.atRouteM].haltHazard);
-      addMove(from, atRouteM, movingWeight * probability, hazard / (1 + hazard));
+      addMove(from, atRouteM, prior, hazard / (1 + hazard));
     }
   }
   return {

@@ -10,7 +10,7 @@ const MIN_SAMPLING_PROBABILITY = 0.3;
 /** The variance gained for each metre walked: always, and extra until the pace is known. */
 const STEP_VARIANCE = 0.4;
 const UNKNOWN_PACE_VARIANCE = 0.8;
-const STEP_SIGMA_COUNT = 3;
+const STEP_SIGMA_COUNT = 2.2;
 
 /** The family's recent walking, with older seconds counting for less. */
 export interface Pace {
