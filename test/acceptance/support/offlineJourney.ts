@@ -1,24 +1,20 @@
 import { expect } from 'vitest';
 import type { Phone } from './phone';
-import { continueFromStop, getLatestWalk } from './walker';
+import { getLatestWalk } from './walker';
 
 /** Walks a started walk to its end, through each Stop Arrived page, and waits for Finish. */
 export async function walkToFinish(phone: Phone, { pack, walker }) {
-  const seenStopIds = new Set();
+  const seenPages = new Set();
   for (const { atRouteM } of pack.stops) {
     await walker.walkTo(atRouteM);
-    // Passing close to a later stop ticks that one too.
-    const { unseenStopIds } = await getLatestWalk(phone);
-    for (const stopId of unseenStopIds) {
-      await continueFromStop(
-        phone,
-        pack.stops.find(stop => stop.id === stopId),
-      );
-      seenStopIds.add(stopId);
+    // Passing close to a later stop ticks that one too, so pages can come in any order.
+    while ((await getLatestWalk(phone)).unseenStopIds.length > 0) {
+      seenPages.add(await phone.getText(/^Stop \d+ of \d+$/).textContent());
+      await phone.tapButton('Continue');
     }
   }
   await phone.waitForText('You did it!');
-  expect(seenStopIds.size).toBe(pack.stops.length);
+  expect(seenPages.size).toBe(pack.stops.length);
 }
 
 /** The text of the guide's turns before `endM` whose clips have not been played. */
