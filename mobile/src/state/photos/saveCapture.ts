@@ -1,7 +1,7 @@
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import { EMPTY_DECORATION } from '@glimmerlane/core/photo/decoration';
 import { v4 as createUuid } from 'uuid';
-import { selectOwnerId } from '../session/sessionSlice';
+import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../store';
 import { deletePhoto, erasePhoto } from './deletePhoto';
 import { isEditable } from './ownPhoto';
@@ -46,7 +46,8 @@ export function saveCapture({
       ...photoPoint,
       id,
       origin: 'local',
-      ownerId: selectOwnerId(getState()),
+      // Null after a token expires, because that account may never sign in again.
+      ownerId: selectUserId(getState()),
       createdAtMs: Date.now(),
       width: original.width,
       height: original.height,

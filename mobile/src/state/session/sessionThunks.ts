@@ -1,7 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 import { serverApi } from '../queries/serverApi';
 import type { AppThunk } from '../store';
-import { selectUserId, sessionEnded, sessionStarted } from './sessionSlice';
+import { selectOwnerId, sessionEnded, sessionStarted } from './sessionSlice';
 import type { Credentials, SessionEndReason } from './sessionSlice';
 
 function decodeCredentials(token: string): Credentials {
@@ -20,7 +20,7 @@ export function beginSession(token: string): AppThunk<Promise<void>> {
 
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
-    const userId = selectUserId(getState());
+    const userId = selectOwnerId(getState());
     if (userId === null) return;
     dispatch(sessionEnded({ userId, reason }));
     // An expired token stays stored, so that its account's local records show after a restart too.
