@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import { runInTransaction } from '../database/pool';
@@ -43,7 +42,6 @@ export function createPublishQueue(services: PublishServices): PublishQueue {
   });
   const shutdownController = new AbortController();
   const workerIds: string[] = [];
-  let recoveryTimer: NodeJS.Timeout | undefined;
 
   function logQueueError(error: unknown): void {
     logger.warn({ error: describeError(error) }, 'Publish queue error');
@@ -73,14 +71,14 @@ export function createPublishQueue(services: PublishServices): PublishQueue {
         workerIds.push(workerId);
       }
       await enqueueUnleasedJobs();
-      recoveryTimer = setInterval(
+      const recoveryTimer = setInterval(
         () => enqueueUnleasedJobs().catch(logQueueError),
         RECOVERY_INTERVAL_MS,
       );
+      shutdownController.signal.addEventListener('abort', () => clearInterval(recoveryTimer));
     },
 
     async stop() {
-      clearInterval(recoveryTimer);
       shutdownController.abort();
       await boss.stop();
     },
