@@ -9,8 +9,6 @@ export interface StockLineText {
   text: string;
 }
 
-const DETOUR_WORDING_COUNT = 4;
-
 const DETOUR_CLAUSES: Record<TurnDirection, string> = {
   straight: 'carry straight on',
   slightLeft: 'bear left',
@@ -30,9 +28,7 @@ export function getStockWordings(guide: Guide, key: StockLineKey): string[] {
   const { topics, stockLines } = PHRASEBOOKS[guide];
   if (key === 'busyRoad') return topics.busyAlongside;
   if (!isTurnDirection(key)) return stockLines[key];
-  return topics.turn
-    .slice(0, DETOUR_WORDING_COUNT)
-    .map(wording => fillWording(wording, DETOUR_CLAUSES[key]));
+  return topics.stockTurn.map(wording => fillWording(wording, DETOUR_CLAUSES[key]));
 }
 
 /** Every wording of every line that does not depend on the route. */

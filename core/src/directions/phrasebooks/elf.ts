@@ -49,6 +49,7 @@ export const ELF_PHRASEBOOK: Phrasebook = {
       '{}. Stay close.',
       '{}, team.',
     ],
+    stockTurn: ['{}. Stick together, team.', '{}. Eyes open!', '{}. Stay close.', '{}.'],
     turnRound: [
       '{}. Give us a twirl!',
       '{}. Back we go!',

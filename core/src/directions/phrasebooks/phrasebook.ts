@@ -10,6 +10,8 @@ export type Topic =
   | 'steps'
   | 'cross'
   | 'nearTraffic'
+  /** A stock turn can be played at any kerb, so its wordings are plain. */
+  | 'stockTurn'
   | 'turnRound'
   | 'comfort'
   | 'stop'

@@ -49,6 +49,7 @@ export const SANTA_PHRASEBOOK: Phrasebook = {
       '{}. Stay together.',
       '{}, please.',
     ],
+    stockTurn: ['{}, my dears.', '{}. Take care.', '{}. Stay together.', '{}. No hurry.'],
     turnRound: [
       '{}, my dears.',
       '{}. Back the way we came!',
