@@ -1,4 +1,6 @@
 import type { LngLat } from '../model/geometry';
+import { findBusyStretches } from './busyStretches';
+import type { BusyStretch } from './busyStretches';
 import { describePath } from './describePath';
 import type { StreetPath } from './plannedRoute';
 import { createInitialSteps, PathSearch } from './pathSearch';
@@ -7,11 +9,19 @@ import { isCovered } from './streetGraph';
 import type { StreetGraph } from './streetGraph';
 import { tracePath } from './tracePath';
 
+export interface StreetDetour extends StreetPath {
+  busyStretches: BusyStretch[];
+}
+
 /**
  * The walk from the way nearest to `from` to whichever of `targets` is cheapest to reach.
  * Null if `from` is outside the graph's area or far from every way that leads to a target.
  */
-export function findDetour(graph: StreetGraph, from: LngLat, targets: LngLat[]): StreetPath | null {
+export function findDetour(
+  graph: StreetGraph,
+  from: LngLat,
+  targets: LngLat[],
+): StreetDetour | null {
   if (!isCovered(from, graph.boxes)) return null;
   const targetPositions = targets
     .map(target => findNearestWay(graph, target))
@@ -25,5 +35,7 @@ export function findDetour(graph: StreetGraph, from: LngLat, targets: LngLat[]):
     createInitialSteps(origin),
     targetPositions,
   ).findNextArrival();
-  return arrival && describePath(graph, tracePath(graph, arrival));
+  if (!arrival) return null;
+  const path = tracePath(graph, arrival);
+  return { ...describePath(graph, path), busyStretches: findBusyStretches(graph, path) };
 }

@@ -1,6 +1,7 @@
 import type { RouteStatistics } from '../model/route';
-import { createBusyZones, findBusyStretches } from './busyZones';
-import type { BusyStretch } from './busyZones';
+import { findBusyStretches } from './busyStretches';
+import type { BusyStretch } from './busyStretches';
+import { createBusyZones } from './busyZones';
 import { findCornerViewpoints } from './cornerViewpoints';
 import { describePath } from './describePath';
 import type { PathSection, PlannedRoute } from './plannedRoute';

@@ -1,6 +1,8 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { isInsideBounds } from '../geo/bounds';
 import { toLngLat } from '../geo/projection';
+import { ZONE_RADIUS_M } from '../routing/busyStretches';
+import type { Detour } from './detour';
 import {
   getRouteProgressM,
   isFollowingRoute,
@@ -15,6 +17,14 @@ import { findNearest } from './routeOrder';
 const REMINDER_INTERVAL_MS = 120_000;
 /** A zone's own line lies within this distance along the route of where the zone is entered. */
 const LINE_REACH_M = 60;
+const DETOUR_ZONE_ID = 'detour';
+
+/** The published zones cover only the route, and a detour can meet other main roads. */
+function isAtBusyStretch({ busyStretches, progressM }: Detour): boolean {
+  return busyStretches.some(
+    ({ startM, endM }) => progressM >= startM - ZONE_RADIUS_M && progressM <= endM + ZONE_RADIUS_M,
+  );
+}
 
 /** Reminds the family to hold hands on entering a busy zone, at most once in two minutes. */
 export function remindAtBusyRoads(transition: Transition, fix: Fix): void {
@@ -26,6 +36,8 @@ export function remindAtBusyRoads(transition: Transition, fix: Fix): void {
         isInsideBounds(position, zone.bounds) && booleanPointInPolygon(position, zone.polygon),
     )
     .map(zone => zone.id);
+  const detour = state.diversion?.detour;
+  if (detour && isAtBusyStretch(detour)) zoneIds.push(DETOUR_ZONE_ID);
   const hasEntered = zoneIds.some(id => !state.busyZoneIds.includes(id));
   state.busyZoneIds = zoneIds;
 

@@ -6,7 +6,7 @@ import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
 import { findPasses, indexLine } from './tracking/routeIndex';
 import type { IndexedLine } from './tracking/routeIndex';
-import type { DetourPath, DetourTurn, WalkTrail } from './walkTrail';
+import type { DetourPath, WalkTrail } from './walkTrail';
 
 const OFF_DETOUR: Tolerance = { baseM: 15, sigmaCount: 2.5 };
 /** The route is offered as rejoining points this far apart, up to this far ahead. */
@@ -20,10 +20,8 @@ const FIRST_STRETCH_M = 10;
 const TURN_ROUND_ANGLE_DEG = 125;
 
 /** A shortest path never doubles back, so its nearest point is enough to follow it. */
-export interface Detour {
-  coordinates: LngLat[];
+export interface Detour extends DetourPath {
   line: IndexedLine;
-  turns: DetourTurn[];
   progressM: number;
   /** The distance along the route at which the detour ends. */
   endRouteM: number;
@@ -37,15 +35,14 @@ function getPositionAt(line: IndexedLine, distanceM: number): LngLat {
   return line.projection.unproject(getPointAt(line, distanceM));
 }
 
-function createDetour({ coordinates, turns }: DetourPath, fix: Fix, endRouteM: number): Detour {
+function createDetour(path: DetourPath, fix: Fix, endRouteM: number): Detour {
   return {
+    ...path,
     endRouteM,
-    coordinates,
-    turns,
-    line: indexLine(coordinates),
+    line: indexLine(path.coordinates),
     progressM: 0,
     spokenToM: -Infinity,
-    approachM: measureDistanceM(toLngLat(fix), coordinates[0]),
+    approachM: measureDistanceM(toLngLat(fix), path.coordinates[0]),
   };
 }
 

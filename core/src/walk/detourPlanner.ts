@@ -7,6 +7,7 @@ export function createDetourPlanner(graph: StreetGraph): DetourPlanner {
   return (from, targets) => {
     const path = findDetour(graph, from, targets);
     if (!path) return null;
-    return { coordinates: path.coordinates, turns: path.lengthM > 0 ? findManoeuvres(path) : [] };
+    const { coordinates, busyStretches } = path;
+    return { coordinates, busyStretches, turns: path.lengthM > 0 ? findManoeuvres(path) : [] };
   };
 }

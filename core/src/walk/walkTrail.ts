@@ -4,6 +4,7 @@ import type { Point } from '../geo/projection';
 import type { Bounds, LineString, LngLat } from '../model/geometry';
 import type { GuideLine, TriggerType, TurnDirection } from '../model/guide';
 import type { BusyZone } from '../model/route';
+import type { BusyStretch } from '../routing/busyStretches';
 import { sortByRoute } from './routeOrder';
 import { sortByOrder } from './stopOrder';
 import type { WalkStop } from './stopOrder';
@@ -33,6 +34,7 @@ export interface DetourTurn {
 export interface DetourPath {
   coordinates: LngLat[];
   turns: DetourTurn[];
+  busyStretches: BusyStretch[];
 }
 
 /** The way along streets to the nearest of `targets`; null outside the pack's area. */

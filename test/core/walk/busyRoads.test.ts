@@ -1,5 +1,7 @@
+import { createDetourPlanner } from '@glimmerlane/core/walk/detourPlanner';
 import { expect, test } from 'vitest';
 import { createBusyZone } from '../../support/samplePaths';
+import { createSampleGraph, SAMPLE_TOWN } from '../../support/sampleStreets';
 import { createTrail, startEngine } from './engineHarness';
 
 const TRAIL = createTrail('0,0 900,0', [800, 900], {
@@ -35,4 +37,15 @@ test('staying inside a zone does not repeat the reminder', () => {
   const engine = startEngine(TRAIL);
   engine.standAt([110, 0], 200);
   expect(engine.listEffects()).toEqual(['reminder', 'hold-hands']);
+});
+
+test('a detour across a main road that the route never meets reminds before the kerb', () => {
+  const planDetour = createDetourPlanner(createSampleGraph(SAMPLE_TOWN));
+  const engine = startEngine(createTrail('0,0 200,0', [0, 200]), { planDetour });
+
+  // High Road runs north and south at x = 400.
+  engine.walkAlong('500,0 340,0');
+
+  expect(engine.listEffects().filter(name => name === 'busyRoad')).toHaveLength(1);
+  expect(engine.getEffectPoint('reminder')[0]).toBeCloseTo(420, -1);
 });

@@ -1,6 +1,6 @@
 import { runSystemPrompt } from '@glimmerlane/mobile/src/state/device/runSystemPrompt';
-import { selectIsPocketMode } from '@glimmerlane/mobile/src/state/walks/walkSettingsSlice';
 import { selectWalks } from '@glimmerlane/mobile/src/state/walks/walksSlice';
+import Toast from 'react-native-toast-message';
 import { createSampleGraphText, SAMPLE_TOWN } from '../../support/sampleStreets';
 import { relaunchApp, startSampleWalk } from './walkHarness';
 
@@ -9,6 +9,16 @@ afterEach(() => jest.useRealTimers());
 function expectTracking({ controls }, isTracking) {
   expect(controls.watch !== null).toBe(isTracking);
   expect(controls.serviceNotification !== null).toBe(isTracking);
+}
+
+async function startWalkWithFailedService() {
+  const walk = await startSampleWalk();
+  walk.walkController.pauseWalk();
+  jest
+    .spyOn(walk.services.device.foregroundService, 'start')
+    .mockRejectedValueOnce(new Error('Not allowed'));
+  await walk.walkController.resumeWalk(walk.walkId);
+  return walk;
 }
 
 describe('location and the foreground service', () => {
@@ -181,13 +191,23 @@ describe('pocket mode', () => {
     },
   );
 
-  test('switches itself off if the foreground service cannot start', async () => {
-    const { walkController, walkId, services, store } = await startSampleWalk();
-    walkController.pauseWalk();
-    services.device.foregroundService.start = () => Promise.reject(new Error('Not allowed'));
+  test('if the foreground service cannot start, the family is told and backgrounding pauses', async () => {
+    const showToast = jest.spyOn(Toast, 'show');
+    const walk = await startWalkWithFailedService();
 
-    await walkController.resumeWalk(walkId);
+    walk.controls.setForeground(false);
 
-    expect(selectIsPocketMode(store.getState())).toBe(false);
+    expect(showToast.mock.lastCall[0].text1).toContain('Pocket mode couldn’t start');
+    expect(walk.getWalk().state).toBe('paused');
+  });
+
+  test('works again once the foreground service starts', async () => {
+    const walk = await startWalkWithFailedService();
+    walk.walkController.pauseWalk();
+    await walk.walkController.resumeWalk(walk.walkId);
+
+    walk.controls.setForeground(false);
+
+    expect(walk.getWalk().state).toBe('active');
   });
 });

@@ -15,6 +15,8 @@ interface GuidanceState {
   caption: string | null;
   playingClip: PlayingClip | null;
   isHoldHandsCardVisible: boolean;
+  /** The foreground service did not start, so no fixes would arrive in the background. */
+  isServiceFailing: boolean;
 }
 
 const initialState: GuidanceState = {
@@ -22,6 +24,7 @@ const initialState: GuidanceState = {
   caption: null,
   playingClip: null,
   isHoldHandsCardVisible: false,
+  isServiceFailing: false,
 };
 
 function getPlayingId({ playingClip }: GuidanceState, kind: PlayingClip['kind']): string | null {
@@ -36,12 +39,19 @@ export const guidanceSlice = createSlice({
     guidanceChanged(state, { payload }: PayloadAction<{ walkId: string; guidance: Guidance }>) {
       state.live = payload;
     },
-    guidanceEnded: state => ({ ...initialState, playingClip: state.playingClip }),
+    guidanceEnded: ({ playingClip, isServiceFailing }) => ({
+      ...initialState,
+      playingClip,
+      isServiceFailing,
+    }),
     captionChanged(state, { payload }: PayloadAction<string | null>) {
       state.caption = payload;
     },
     playingClipChanged(state, { payload }: PayloadAction<PlayingClip | null>) {
       state.playingClip = payload;
+    },
+    serviceFailingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isServiceFailing = payload;
     },
     holdHandsCardToggled(state, { payload }: PayloadAction<boolean>) {
       state.isHoldHandsCardVisible = payload;
@@ -50,6 +60,7 @@ export const guidanceSlice = createSlice({
   selectors: {
     selectLiveGuidance: ({ live }, walkId: string) =>
       live?.walkId === walkId ? live.guidance : undefined,
+    selectIsServiceFailing: state => state.isServiceFailing,
     selectCaption: state => state.caption,
     selectIsSpeaking: ({ playingClip }) => playingClip !== null && playingClip.kind !== 'chime',
     selectPlayingLineId: state => getPlayingId(state, 'guideLine'),
@@ -64,11 +75,13 @@ export const {
   guidanceEnded,
   captionChanged,
   playingClipChanged,
+  serviceFailingChanged,
   holdHandsCardToggled,
 } = guidanceSlice.actions;
 
 export const {
   selectLiveGuidance,
+  selectIsServiceFailing,
   selectCaption,
   selectIsSpeaking,
   selectPlayingLineId,

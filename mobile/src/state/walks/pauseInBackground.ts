@@ -6,14 +6,13 @@ import {
 } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import type { StoreContext } from '../store';
-import { guidanceChanged } from './guidanceSlice';
+import { guidanceChanged, selectIsServiceFailing } from './guidanceSlice';
 import { selectIsPocketMode } from './walkSettingsSlice';
 import { pauseActiveWalk } from './walkThunks';
 
 function selectIsPauseDue(state: RootState): boolean {
-  return (
-    !selectIsForeground(state) && !selectIsPocketMode(state) && !selectIsSystemPromptOpen(state)
-  );
+  const canRunInBackground = selectIsPocketMode(state) && !selectIsServiceFailing(state);
+  return !selectIsForeground(state) && !canRunInBackground && !selectIsSystemPromptOpen(state);
 }
 
 /** Without pocket mode, backgrounding pauses the walk. The app's own prompts do not count. */

@@ -1,9 +1,10 @@
 import type { WalkEvent } from '@glimmerlane/core/walk/engineState';
 import i18next from 'i18next';
+import { showToast } from '../../components/kit/showToast';
 import type { RootState } from '../rootReducer';
 import type { StoreContext } from '../store';
+import { serviceFailingChanged } from './guidanceSlice';
 import { selectWalkPack } from './walkSelectors';
-import { walkSettingsChanged } from './walkSettingsSlice';
 import { selectActiveWalk } from './walksSlice';
 import { updateWalk } from './walkThunks';
 
@@ -32,13 +33,16 @@ export function ownTracking(
 
   function startTracking(walkId: string): void {
     const trailName = selectWalkPack(store.getState(), walkId)?.name;
+    store.dispatch(serviceFailingChanged(false));
     foregroundService
       .start({
         title: i18next.t('tracking.notificationTitle', { trailName }),
         text: i18next.t('tracking.notificationText'),
       })
-      // Without the service no fixes arrive in the background, so backgrounding must pause.
-      .catch(() => store.dispatch(walkSettingsChanged({ isPocketMode: false })));
+      .catch(() => {
+        store.dispatch(serviceFailingChanged(true));
+        showToast(i18next.t('tracking.serviceFailed'), 'error');
+      });
     scheduleSignalCheck();
     location.startWatch(
       reading => onEvent({ type: 'reading', reading, nowMs: Date.now() }),
