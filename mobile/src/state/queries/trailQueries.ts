@@ -1,5 +1,4 @@
 import type { Bounds } from '@glimmerlane/core/model/geometry';
-import type { Guide, SpeechSample } from '@glimmerlane/core/model/guide';
 import type {
   Coverage,
   SearchResults,
@@ -25,9 +24,6 @@ export const trailQueries = serverApi.injectEndpoints({
       query: trailId => api => api.getTrail(trailId),
       providesTags: (_trail, _error, id) => [{ type: 'Trail', id }],
     }),
-    getGuideGreeting: build.query<SpeechSample, Guide>({
-      query: guide => api => api.getGuideGreeting(guide),
-    }),
   }),
 });
 
@@ -37,5 +33,4 @@ export const {
   useSearchByNameQuery,
   useGetTrailQuery,
   useLazyGetTrailQuery,
-  useLazyGetGuideGreetingQuery,
 } = trailQueries;

@@ -1,7 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { OverlayLayer } from '../../../device/map/MapView';
 import type { MapImageName } from '../../../device/map/mapImageNames';
-import { bulbColors } from '../../../theme/theme';
 import { mapColors } from '../mapColors';
 import {
   interpolateByZoom,
@@ -79,22 +78,6 @@ export function createSectionLayers(section: Section, range: ActiveRange): Overl
       paint: { 'icon-opacity': section === 'later' ? LATER_OPACITY : 1 },
     },
   ];
-}
-
-/** The pools of light that the active bulbs throw on the street. */
-export function createHaloLayer(range: ActiveRange): OverlayLayer {
-  return {
-    id: 'halos',
-    type: 'circle',
-    minzoom: 16,
-    filter: filterSection('active', range, matchProperty('part', 'bulb')),
-    paint: {
-      'circle-color': selectByBulbColor(bulbColors),
-      'circle-radius': 28,
-      'circle-blur': 1,
-      'circle-opacity': interpolateByZoom(16, 0, 17, 0.18),
-    },
-  };
 }
 
 /** The flares of the active bulbs, all hidden. Layer `phase` holds every fourth bulb. */

@@ -4,12 +4,7 @@ import type { MapCamera, MapOverlay } from '../../../device/map/MapView';
 import { collectFeatures } from '../overlays/features';
 import { buildLightString } from './buildLightString';
 import type { LightString } from './buildLightString';
-import {
-  applyTwinkle,
-  createFlareLayers,
-  createHaloLayer,
-  createSectionLayers,
-} from './lightStringLayers';
+import { applyTwinkle, createFlareLayers, createSectionLayers } from './lightStringLayers';
 import { useDetailLevel } from './useDetailLevel';
 import { useTwinkleStep } from './useTwinkleStep';
 
@@ -50,7 +45,6 @@ export function useLightString({
     const range = { startIndex, endIndex };
     return {
       steadyLayers: [
-        createHaloLayer(range),
         ...createSectionLayers('later', range),
         ...createSectionLayers('walked', range),
         ...createSectionLayers('active', range),
