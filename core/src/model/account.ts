@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { createTextSchema } from './text';
+import { addNormalization, createTextSchema } from './text';
 
 const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, 'That e-mail address is too long')
+  .max(254, { error: 'That e-mail address is too long', abort: true })
   .regex(z.regexes.email, 'Enter an e-mail address, like name@example.com');
 
-const passwordSchema = z
-  .string()
-  .normalize('NFC')
-  .max(LIMITS.maxPasswordLength, `Use at most ${LIMITS.maxPasswordLength} characters`);
+const passwordSchema = addNormalization(z.string(), LIMITS.maxPasswordLength).max(
+  LIMITS.maxPasswordLength,
+  `Use at most ${LIMITS.maxPasswordLength} characters`,
+);
 
 const newPasswordSchema = passwordSchema.min(
   LIMITS.minPasswordLength,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const TRAIL_ID_LENGTH = 8;
 export const CLAIM_CODE_LENGTH = 6;
+const MAX_TYPED_CODE_LENGTH = 100;
 
 /** Ignores case, spaces and dashes, and reads O as 0 and I or L as 1. */
 function normalizeCode(typedCode: string): string {
@@ -18,6 +19,7 @@ function normalizeCode(typedCode: string): string {
 function createCodeSchema(length: number, message: string): z.ZodString {
   return z
     .string()
+    .max(MAX_TYPED_CODE_LENGTH, { error: message, abort: true })
     .overwrite(normalizeCode)
     .regex(new RegExp(`^[${CODE_ALPHABET}]{${length}}$`), message);
 }
