@@ -16,7 +16,7 @@ export function createClaimRouter(state: MemoryState) {
     const walkId = parseInput(uuidSchema, request.params.id);
     const input = parseInput(claimInputSchema, request.body);
     const trail = state.trails.get(input.trailId);
-    assertPublished(trail);
+    if (!trail || state.claims.get(walkId)?.trailId !== trail.id) assertPublished(trail);
     const refusal = findClaimRefusal(getPack(trail, input.packVersion), input);
     if (refusal !== null) throw createClaimError(refusal);
 

@@ -80,7 +80,10 @@ export function createPhotoRouter(state: MemoryState) {
     const user = state.requireUser(request);
     const { photo, trail } = requirePhoto(request.params.id);
     assertOwner(trail, user.id);
-    response.json(Object.assign(photo, toReview(parseInput(reviewInputSchema, request.body))));
+    const review = toReview(parseInput(reviewInputSchema, request.body));
+    if (photo.state === 'rejected' && review.state === 'approved')
+      throw createRefusal('photoNotFound');
+    response.json(Object.assign(photo, review));
   });
 
   router.delete('/photos/:id', (request, response) => {

@@ -14,6 +14,7 @@ const MULTIPART_LIMITS = {
   files: 1,
   fileSize: LIMITS.maxPhotoBytes,
   fields: 16,
+  fieldNestingDepth: 0,
   fieldSize: 64 * 1024,
 };
 

@@ -20,6 +20,7 @@ export const RATE_LIMITS = {
   resetAttempt: { windowS: 3600, perSubject: 25, perAddress: 1500 },
   routing: { windowS: 60, perSubject: 150, perAddress: 1500 },
   speech: { windowS: 60, perSubject: 60, perAddress: 600 },
+  newTrail: { windowS: 600, perSubject: 500, perAddress: 2500 },
   publish: { windowS: 600, perSubject: 300, perAddress: 1500 },
   poster: { windowS: 60, perSubject: 30, perAddress: 300 },
   upload: { windowS: 600, perSubject: 200, perAddress: 5000 },
@@ -32,6 +33,8 @@ export type LimitedAction = keyof typeof RATE_LIMITS;
 export interface RateLimiter {
   /** Counts one attempt; throws `rate_limited` if the subject or the address is over its limit. */
   consume(action: LimitedAction, request: Request, subject: string): Promise<void>;
+  /** Throws `rate_limited` if either limit is used up, without counting an attempt. */
+  assertAllowed(action: LimitedAction, request: Request, subject: string): Promise<void>;
   resetSubject(action: LimitedAction, subject: string): Promise<void>;
 }
 
@@ -73,12 +76,24 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
     if (counter.consumedPoints > maxCount) throw new RateLimitError(counter.msBeforeNext);
   }
 
+  async function assertBelowLimit(key: string, maxCount: number): Promise<void> {
+    const counter = await counters.get(key);
+    if (counter && counter.consumedPoints >= maxCount)
+      throw new RateLimitError(counter.msBeforeNext);
+  }
+
   return {
     async consume(action, request, subject) {
       const { windowS, perSubject, perAddress } = RATE_LIMITS[action];
       // The subject is first, so that one blocked client cannot use up its neighbours' allowance.
       await countAttempt(createKey(action, 'subject', subject), perSubject, windowS);
       await countAttempt(createKey(action, 'address', getAddressKey(request)), perAddress, windowS);
+    },
+
+    async assertAllowed(action, request, subject) {
+      const { perSubject, perAddress } = RATE_LIMITS[action];
+      await assertBelowLimit(createKey(action, 'subject', subject), perSubject);
+      await assertBelowLimit(createKey(action, 'address', getAddressKey(request)), perAddress);
     },
 
     async resetSubject(action, subject) {

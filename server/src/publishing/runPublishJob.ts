@@ -75,7 +75,7 @@ export async function runPublishJob(
   shutdownSignal: AbortSignal,
 ): Promise<void> {
   const { pool, logger } = services;
-  const lease = await acquireLease(pool, jobId);
+  const lease = await runInTransaction(pool, client => acquireLease(client, jobId));
   if (lease === undefined) return;
   if (lease.attemptCount > MAX_ATTEMPT_COUNT) {
     await markJobFailed(pool, lease, 'Publishing kept being interrupted. Please publish again.');

@@ -20,8 +20,15 @@ export async function saveWalk(
   return rowCount === 1;
 }
 
-export async function findClaimCode(db: Queryable, walkId: string): Promise<string | undefined> {
-  const { rows } = await db.query('SELECT code FROM treat_claims WHERE walk_id = $1', [walkId]);
+export async function findClaimCode(
+  db: Queryable,
+  walkId: string,
+  trailId: string,
+): Promise<string | undefined> {
+  const { rows } = await db.query(
+    'SELECT code FROM treat_claims WHERE walk_id = $1 AND trail_id = $2',
+    [walkId, trailId],
+  );
   return rows[0]?.code;
 }
 

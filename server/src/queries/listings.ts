@@ -1,3 +1,4 @@
+import { getBoundsCentre } from '@glimmerlane/core/geo/bounds';
 import type { Bounds } from '@glimmerlane/core/model/geometry';
 import type { TrailPack } from '@glimmerlane/core/model/pack';
 import { trailSummarySchema } from '@glimmerlane/core/model/trail';
@@ -42,9 +43,9 @@ export async function getTrailListJson(db: Queryable, bounds: Bounds): Promise<s
     const { rows } = await db.query(
       `SELECT summary::text FROM listings
        WHERE is_listed AND centre && ST_MakeEnvelope($1, $2, $3, $4, 4326)
-       ORDER BY centre <-> ST_SetSRID(ST_MakePoint(($1 + $3) / 2, ($2 + $4) / 2), 4326)
-       LIMIT $5`,
-      [...box, MAX_LISTED_TRAIL_COUNT + 1],
+       ORDER BY centre <-> ST_SetSRID(ST_MakePoint($5, $6), 4326)
+       LIMIT $7`,
+      [...box, ...getBoundsCentre(box), MAX_LISTED_TRAIL_COUNT + 1],
     );
     summaries.push(...rows.map(row => row.summary));
   }

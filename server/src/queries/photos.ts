@@ -43,14 +43,16 @@ export async function insertPhoto(
   return rows[0];
 }
 
-/** Undefined if the photo has been deleted. */
+/** Undefined if the photo has been deleted, or if this would approve a rejected one. */
 export async function updateReview(
   db: Queryable,
   photoId: string,
   { state, rejectReason }: Pick<Photo, 'state' | 'rejectReason'>,
 ): Promise<Photo | undefined> {
   const { rows } = await db.query(
-    `UPDATE photos SET state = $2, reject_reason = $3 WHERE id = $1 RETURNING ${PHOTO_COLUMNS}`,
+    `UPDATE photos SET state = $2, reject_reason = $3
+     WHERE id = $1 AND (state <> 'rejected' OR $2 = 'rejected')
+     RETURNING ${PHOTO_COLUMNS}`,
     [photoId, state, rejectReason],
   );
   return rows[0];

@@ -1,6 +1,8 @@
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import type { Queryable } from '../database/pool';
 
+/** Fewer than a process has workers, so that one account cannot occupy them all. */
+const MAX_OWNER_BUILD_COUNT = 2;
 const LEASE_EXPIRY = `now() + interval '10 seconds'`;
 const IS_LEASE_HELD = `id = $1 AND attempt_count = $2 AND state = 'building'`;
 
@@ -29,13 +31,21 @@ export async function listUnleasedJobIds(db: Queryable): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
-/** Undefined if the job has ended, was superseded or is leased to another worker. */
+/**
+ * Undefined if the job has ended, was superseded or is leased, or if its owner is at
+ * `MAX_OWNER_BUILD_COUNT`. Must run in a transaction.
+ */
 export async function acquireLease(db: Queryable, jobId: string): Promise<JobLease | undefined> {
+  await db.query(`SELECT pg_advisory_xact_lock(hashtext('publish_lease'))`);
   const { rows } = await db.query(
     `UPDATE publish_jobs SET attempt_count = attempt_count + 1, lease_expires_at = ${LEASE_EXPIRY}
      WHERE id = $1 AND state = 'building' AND lease_expires_at <= now()
+       AND $2 > (
+         SELECT count(*) FROM publish_jobs running JOIN trails ON trails.id = running.trail_id
+         WHERE running.state = 'building' AND running.lease_expires_at > now()
+           AND owner_id = (SELECT owner_id FROM trails WHERE id = publish_jobs.trail_id))
      RETURNING id AS "jobId", attempt_count AS "attemptCount", pack_version AS "packVersion", draft`,
-    [jobId],
+    [jobId, MAX_OWNER_BUILD_COUNT],
   );
   return rows[0];
 }

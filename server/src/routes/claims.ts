@@ -15,7 +15,7 @@ import type { Services } from '../services';
 
 /** The walk's existing code, or a new one that is unique on the trail. The walk must be locked. */
 async function issueClaimCode(db: Queryable, walkId: string, trailId: string): Promise<string> {
-  let code = await findClaimCode(db, walkId);
+  let code = await findClaimCode(db, walkId, trailId);
   while (code === undefined) {
     code = await insertClaim(db, walkId, trailId, encodeCode(randomBytes(CLAIM_CODE_LENGTH)));
   }
@@ -30,8 +30,12 @@ export function createClaimsRouter(services: Services): Router {
     const walkId = parseInput(uuidSchema, request.params.id);
     const claim = parseInput(claimInputSchema, request.body);
     await rateLimiter.consume('claim', request, walkId);
+    await rateLimiter.assertAllowed('refusedClaim', request, walkId);
 
-    assertPublished(await findTrailAccess(pool, claim.trailId));
+    // A walk whose reply was lost still gets its code after the trail is unpublished.
+    if ((await findClaimCode(pool, walkId, claim.trailId)) === undefined) {
+      assertPublished(await findTrailAccess(pool, claim.trailId));
+    }
     const { manifest } = await packCache.getPack(claim.trailId, claim.packVersion);
     const refusal = findClaimRefusal(manifest, claim);
     if (refusal !== null) {

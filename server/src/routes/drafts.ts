@@ -9,7 +9,7 @@ import { runInTransaction } from '../database/pool';
 import { planTrailRoute } from '../maps/planTrailRoute';
 import { requireTrailOwner, requireUserId } from '../middleware/authorization';
 import { getDraft, getStoredDraft, isLatestInput, saveDraftDocument } from '../queries/drafts';
-import { insertTrail, lockTrail } from '../queries/trails';
+import { findTrailAccess, insertTrail, lockTrail } from '../queries/trails';
 import { promoteToOrganiser } from '../queries/users';
 import type { Services } from '../services';
 
@@ -21,6 +21,8 @@ export function createDraftsRouter(services: Services): Router {
     const userId = await requireUserId(services, request);
     const trailId = parseInput(trailIdSchema, request.params.id);
     const input = parseInput(draftInputSchema, request.body);
+    if (!(await findTrailAccess(pool, trailId)))
+      await rateLimiter.consume('newTrail', request, userId);
     // A client that lost a reply repeats its save, with a baseRevision that is stale by then.
     const inputHash =
       input.baseRevision === undefined ? null : hash('sha256', JSON.stringify(input));

@@ -38,6 +38,16 @@ export async function describeClaims({ visitor, organiser }: ContractContext) {
     await expectRefusal(visitor.claimTreat(randomUUID(), createClaimInput(draft)), 'not_found');
   });
 
+  test('a claim repeated after an unpublish returns the same code', async () => {
+    const input = createClaimInput(await createPublishedTrail(organiser));
+    const walkId = randomUUID();
+    const firstReply = await visitor.claimTreat(walkId, input);
+
+    await organiser.unpublishTrail(input.trailId);
+
+    expect(await visitor.claimTreat(walkId, input)).toEqual(firstReply);
+  });
+
   test('racing claims for one walk get one code', async () => {
     const walkId = randomUUID();
 

@@ -118,6 +118,15 @@ export async function describePhotos({ url, visitor, walker, organiser }: Contra
     await expectRefusal(visitor.listTrailPhotos(trailId, 'approved'), 'not_found');
   });
 
+  test('a stale approval does not make a rejected photo public', async () => {
+    const photo = await uploadSamplePhoto(walker, trail.id);
+    await organiser.reviewPhoto(photo.id, { decision: 'reject' });
+
+    await expectRefusal(organiser.reviewPhoto(photo.id, { decision: 'approve' }), 'not_found');
+
+    await expectViewers(photo, ['walker']);
+  });
+
   test('a walker cannot approve their own photo', async () => {
     const { id } = await uploadSamplePhoto(walker, trail.id);
 

@@ -144,6 +144,16 @@ test('every box on the globe is answered', async () => {
   );
 });
 
+test('a box with a subnormal edge is answered', async () => {
+  expect((await sendRequest(server.url, 'GET /trails?bbox=0,0,5e-324,1')).status).toBe(200);
+});
+
+test('an upload with nested field names is refused', async () => {
+  const body = createPhotoForm(trail.id, { 'extra[2]': 'value' });
+
+  expect((await sendRequest(server.url, 'POST /photos', { token, body })).status).toBe(400);
+});
+
 test('routing stops anywhere on the globe never causes a server error', async () => {
   await fc.assert(
     fc.asyncProperty(longitudeArbitrary, latitudeArbitrary, async (lng, lat) => {

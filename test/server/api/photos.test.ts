@@ -5,6 +5,7 @@ import { LIMITS } from '@glimmerlane/core/model/limits';
 import { PHOTO_PAGE_SIZE } from '@glimmerlane/server/queries/photos';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test, vi } from 'vitest';
+import { EXIF_ORIENTATIONS } from '../../support/exifOrientations';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createFakeSpeech } from '../../support/fakeSpeech';
 import { watchNewFiles } from '../../support/newFiles';
@@ -33,35 +34,28 @@ async function download(path: string) {
   return (await sendRequest(server.url, `GET ${path}`, user)).bytes;
 }
 
-// From the EXIF specification: where the upright picture's top left corner is stored.
-test.each([
-  [1, 'northwest'],
-  [2, 'northeast'],
-  [3, 'southeast'],
-  [4, 'southwest'],
-  [5, 'northwest'],
-  [6, 'southwest'],
-  [7, 'southeast'],
-  [8, 'northeast'],
-])('EXIF orientation %i is served upright and not mirrored', async (orientation, gravity) => {
-  const storedImage = orientation <= 4 ? createSolidImage(96, 64) : createSolidImage(64, 96);
-  const marker = { create: { width: 16, height: 16, channels: 3, background: 'red' } } as const;
-  const image = await storedImage
-    .composite([{ input: marker, gravity }])
-    .withMetadata({ orientation })
-    .jpeg()
-    .toBuffer();
-
-  const photo = await uploadSamplePhoto(user, trail.id, { image });
-
-  expect(photo).toMatchObject({ width: 96, height: 64 });
-  for (const path of [photo.imageUrl, photo.thumbnailUrl]) {
-    const [topLeftRed] = await sharp(await download(path))
-      .raw()
+test.each(EXIF_ORIENTATIONS)(
+  'EXIF orientation %i is served upright and not mirrored',
+  async (orientation, gravity) => {
+    const storedImage = orientation <= 4 ? createSolidImage(96, 64) : createSolidImage(64, 96);
+    const marker = { create: { width: 16, height: 16, channels: 3, background: 'red' } } as const;
+    const image = await storedImage
+      .composite([{ input: marker, gravity }])
+      .withMetadata({ orientation })
+      .jpeg()
       .toBuffer();
-    expect(topLeftRed).toBeGreaterThan(200);
-  }
-});
+
+    const photo = await uploadSamplePhoto(user, trail.id, { image });
+
+    expect(photo).toMatchObject({ width: 96, height: 64 });
+    for (const path of [photo.imageUrl, photo.thumbnailUrl]) {
+      const [topLeftRed] = await sharp(await download(path))
+        .raw()
+        .toBuffer();
+      expect(topLeftRed).toBeGreaterThan(200);
+    }
+  },
+);
 
 test('GPS tags are in no stored or served copy', async () => {
   const exif = {

@@ -12,7 +12,17 @@ import {
 } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';
 
+/** By line text. The line's next synthesis waits, and passes its blocker the function that ends it. */
+const lineBlockers = new Map<string, (unblock: () => void) => void>();
 const speech = createFakeSpeech();
+const { synthesize } = speech;
+speech.synthesize = async (guide, text) => {
+  const blocker = lineBlockers.get(text);
+  lineBlockers.delete(text);
+  if (blocker) await new Promise<void>(blocker);
+  return synthesize(guide, text);
+};
+
 const server = await startTestServer({ speech });
 afterAll(server.close);
 afterEach(() => vi.restoreAllMocks());
@@ -26,13 +36,11 @@ async function countRunningJobs() {
 
 /** Starts publishing a new trail and blocks the build on one of its lines. */
 async function startBlockedBuild(owner = user) {
-  const { id } = await createRoutedTrail(owner);
-  const clip = await speech.synthesize('elf', 'Hello');
-  const blocking = new Promise<() => void>(resolveBlocking => {
-    vi.spyOn(speech, 'synthesize').mockImplementationOnce(
-      () => new Promise(resolveClip => resolveBlocking(() => resolveClip(clip))),
-    );
-  });
+  const { id, ...draft } = await createRoutedTrail(owner);
+  // The id makes this line unique to the trail.
+  draft.guideLines[0].text = id;
+  await owner.saveDraft(id, draft);
+  const blocking = new Promise<() => void>(resolve => lineBlockers.set(id, resolve));
   await owner.publishTrail(id);
   const unblock = await blocking;
   return {
@@ -93,6 +101,17 @@ test('a newer publish wins over an older build that ends later', async () => {
   await finishBuild();
 
   expect(await user.getPack(id)).toMatchObject({ name: 'Newer', packVersion: 1 });
+});
+
+test('one account’s third build waits while another account publishes', async () => {
+  const builds = [await startBlockedBuild(), await startBlockedBuild()];
+  const { id } = await user.publishTrail((await createRoutedTrail(user)).id);
+
+  await createPublishedTrail(await registerUser(server.url));
+
+  expect((await user.getDraft(id)).publishJob).toMatchObject({ state: 'building', progress: 0 });
+  await Promise.all(builds.map(build => build.finishBuild()));
+  expect((await waitForPublishJob(user, id)).status).toBe('published');
 });
 
 test('a failed build is reported without its internals and leaves the old version live', async () => {

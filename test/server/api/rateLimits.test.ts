@@ -71,6 +71,27 @@ test.each([
   expect(Number(headers.get('Retry-After'))).toBeGreaterThan(0);
 });
 
+test('a walk that has used up its refused claims cannot claim correctly either', async () => {
+  const walkId = randomUUID();
+  await expectRefusal(
+    user.claimTreat(walkId, createClaimInput(trail, { guess: 'ivy' })),
+    'wrong_guess',
+  );
+  await server.pool.query('UPDATE rate_limits SET points = $1', [
+    RATE_LIMITS.refusedClaim.perSubject,
+  ]);
+
+  await expectRefusal(user.claimTreat(walkId, createClaimInput(trail)), 'rate_limited');
+});
+
+test('the limit on new trails does not block saving an existing one', async () => {
+  const draft = await user.saveDraft(createTrailId(), createDraftInput());
+  await exhaustCounters();
+
+  await expectRefusal(user.saveDraft(createTrailId(), draft), 'rate_limited');
+  expect((await user.saveDraft(draft.id, draft)).revision).toBe(2);
+});
+
 test('a limit holds on every server that shares the database', async () => {
   await lockOutUser();
 
