@@ -32,14 +32,31 @@ describe('location and the foreground service', () => {
     ['Pause', ({ walkController }) => walkController.pauseWalk()],
     ['Leave', ({ walkController, walkId }) => walkController.leaveWalk(walkId)],
     ['Delete', ({ walkController, walkId }) => void walkController.deleteWalk(walkId)],
-    [
-      'Finish',
-      ({ walkController, walkId, pack }) =>
-        pack.stops.forEach(stop => walkController.tickStop(walkId, stop.id)),
-    ],
   ])('stop at once on %s', async (_name, endWalk) => {
     const walk = await startSampleWalk();
     endWalk(walk);
+    expectTracking(walk, false);
+  });
+
+  test('on Finish, location stops at once and the service after the closing words', async () => {
+    const walk = await startSampleWalk();
+
+    for (const stop of walk.pack.stops) walk.walkController.tickStop(walk.walkId, stop.id);
+    expect(walk.controls).toMatchObject({ watch: null, serviceNotification: expect.anything() });
+
+    walk.endAllClips();
+    expect(walk.listPlayedClips().at(-1)).toBe('finish');
+    expectTracking(walk, false);
+  });
+
+  test('on Finish, the service stops after 30 s even if a clip is still playing', async () => {
+    jest.useFakeTimers();
+    const walk = await startSampleWalk();
+    for (const stop of walk.pack.stops) walk.walkController.tickStop(walk.walkId, stop.id);
+    walk.walkController.playSample('long.mp3', 120_000);
+
+    jest.advanceTimersByTime(30_000);
+
     expectTracking(walk, false);
   });
 

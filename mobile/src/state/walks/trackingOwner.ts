@@ -3,12 +3,13 @@ import i18next from 'i18next';
 import { showToast } from '../../components/kit/showToast';
 import type { RootState } from '../rootReducer';
 import type { StoreContext } from '../store';
-import { serviceFailingChanged } from './guidanceSlice';
+import { playingClipChanged, selectIsClipPlaying, serviceFailingChanged } from './guidanceSlice';
 import { selectWalkPack } from './walkSelectors';
-import { selectActiveWalk } from './walksSlice';
+import { selectActiveWalk, selectWalk } from './walksSlice';
 import { updateWalk } from './walkThunks';
 
 const SIGNAL_CHECK_INTERVAL_MS = 5000;
+const FINISH_SPEECH_TIMEOUT_MS = 30_000;
 
 function selectTrackedWalkId(state: RootState): string | undefined {
   const walk = selectActiveWalk(state);
@@ -22,6 +23,14 @@ export function ownTracking(
 ): void {
   const { location, foregroundService } = services.device;
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
+  let serviceStopTimer: ReturnType<typeof setTimeout> | null = null;
+
+  function completeDeferredServiceStop(): void {
+    if (serviceStopTimer === null) return;
+    clearTimeout(serviceStopTimer);
+    serviceStopTimer = null;
+    void foregroundService.stop();
+  }
 
   // Only a timer can notice that readings have stopped.
   function scheduleSignalCheck(): void {
@@ -33,6 +42,7 @@ export function ownTracking(
 
   function startTracking(walkId: string): void {
     const trailName = selectWalkPack(store.getState(), walkId)?.name;
+    completeDeferredServiceStop();
     store.dispatch(serviceFailingChanged(false));
     foregroundService
       .start({
@@ -53,17 +63,31 @@ export function ownTracking(
     );
   }
 
-  function stopTracking(): void {
+  function stopTracking(walkId: string): void {
     location.stopWatch();
     clearTimeout(signalTimer);
-    void foregroundService.stop();
+    const state = store.getState();
+    // Android 17 blocks background sound without the service, so it outlasts the closing words.
+    if (selectWalk(state, walkId)?.state === 'finished' && selectIsClipPlaying(state)) {
+      serviceStopTimer = setTimeout(completeDeferredServiceStop, FINISH_SPEECH_TIMEOUT_MS);
+    } else {
+      void foregroundService.stop();
+    }
   }
+
+  startListening({
+    actionCreator: playingClipChanged,
+    effect({ payload: clip }) {
+      if (clip === null) completeDeferredServiceStop();
+    },
+  });
 
   startListening({
     predicate: (_action, state, previous) =>
       selectTrackedWalkId(state) !== selectTrackedWalkId(previous),
     effect(_action, { getOriginalState }) {
-      if (selectTrackedWalkId(getOriginalState()) !== undefined) stopTracking();
+      const previousWalkId = selectTrackedWalkId(getOriginalState());
+      if (previousWalkId !== undefined) stopTracking(previousWalkId);
       const walkId = selectTrackedWalkId(store.getState());
       if (walkId !== undefined) startTracking(walkId);
     },
