@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@maplibre',
   '@reduxjs',
+  '@sayem314',
   'clipper2-ts',
   'flatbush',
   'flatqueue',

@@ -22,6 +22,7 @@ test('the entry point renders the app with a runtime that starts on the real ada
   Object.assign(globalThis, { API_URL: 'unused://api', MAPBOX_TOKEN: null });
   Object.assign(NativeModules, {
     ReactNativeFs: createFakeNativeFileSystem(),
+    ReactNativeKCKeepAwake: {},
     RNBackgroundActions: EMITTER_METHODS,
     RNCGeolocation: { ...EMITTER_METHODS, setConfiguration() {} },
     RNCNetInfo: {

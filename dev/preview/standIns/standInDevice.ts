@@ -13,6 +13,7 @@ const { activity, conditions } = simulator;
 
 export const standInDevice: Device = {
   camera: browserCamera,
+  display: { setKeepAwake() {} },
   files: browserFileStore,
   imageProcessor: browserImageProcessor,
   keyValueStore: browserKeyValueStore,

@@ -1,4 +1,5 @@
 import type { Camera } from './camera/Camera';
+import type { Display } from './display/Display';
 import type { FileStore } from './files/FileStore';
 import type { ForegroundService } from './foregroundService/ForegroundService';
 import type { ImageProcessor } from './imaging/ImageProcessor';
@@ -16,6 +17,7 @@ import type { Vibrator } from './vibration/Vibrator';
 /** Everything that the app needs from the platform. The entry point supplies it. */
 export interface Device {
   camera: Camera;
+  display: Display;
   files: FileStore;
   foregroundService: ForegroundService;
   imageProcessor: ImageProcessor;

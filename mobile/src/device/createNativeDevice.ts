@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { nativeCamera } from './camera/nativeCamera';
+import { nativeDisplay } from './display/nativeDisplay';
 import type { Device } from './Device';
 import { nativeFileStore } from './files/nativeFileStore';
 import { createNativeForegroundService } from './foregroundService/nativeForegroundService';
@@ -19,6 +20,7 @@ const STORAGE_NAME = 'glimmerlane';
 export function createNativeDevice(): Device {
   return {
     camera: nativeCamera,
+    display: nativeDisplay,
     files: nativeFileStore,
     foregroundService: createNativeForegroundService(),
     imageProcessor: nativeImageProcessor,

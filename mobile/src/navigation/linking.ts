@@ -17,7 +17,6 @@ export function subscribeToTrailLinks(
     if (trailId !== null) openAboveTabs(navigation, 'TrailDetail', { trailId });
   }
 
-  // Screens that start on Walk have remounted, and the launch link was opened the first time.
-  if (navigation.getCurrentRoute()?.name !== 'Walk') void lifecycle.getInitialUrl().then(openLink);
+  void lifecycle.getInitialUrl().then(openLink);
   return lifecycle.subscribeToUrls(openLink);
 }

@@ -6,7 +6,9 @@ import { listClaimOutboxItems } from './claims/claimOutbox';
 import { startClaims } from './claims/startClaims';
 import { storageFailingChanged, storageRestored } from './device/deviceSlice';
 import { startDevice } from './device/startDevice';
+import { startKeepAwake } from './device/startKeepAwake';
 import { startNotifier } from './device/startNotifier';
+import { waitForStorage } from './device/waitForStorage';
 import { listDraftOutboxItems } from './drafts/draftOutbox';
 import { startDrafts } from './drafts/startDrafts';
 import { startExplore } from './explore/startExplore';
@@ -32,6 +34,7 @@ export interface Runtime extends StoreContext {
 }
 
 async function restoreState(context: StoreContext, walkController: WalkController): Promise<void> {
+  await waitForStorage(context);
   // Walks need their packs, and starting a session adopts the signed-out favourites.
   await Promise.all([startFavourites(context), startPacks(context)]);
   await context.store.dispatch(restoreSession());
@@ -67,6 +70,7 @@ export function createRuntime(device: Device, settings: AppSettings): Runtime {
   const context: StoreContext = createStoreContext({ api, device, persistence, settings });
   context.store.subscribe(persistence.saveChanges);
   startDevice(context);
+  startKeepAwake(context);
 
   const walkController = createWalkController(context);
   return { ...context, walkController, restoration: restoreState(context, walkController) };

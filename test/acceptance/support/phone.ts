@@ -70,7 +70,7 @@ export class Phone {
   }
 }
 
-/** Reduced motion is the default, because a twinkling map keeps a software renderer busy. */
+/** Reduced motion and a low pixel ratio are the defaults, because the map is drawn in software. */
 export async function openPhone(
   browser: Browser,
   previewUrl: string,
@@ -78,6 +78,7 @@ export async function openPhone(
 ) {
   const context = await browser.newContext({
     viewport: REGULAR_SCREEN,
+    deviceScaleFactor: 0.5,
     hasTouch: true,
     reducedMotion: 'reduce',
     ...options,

@@ -64,6 +64,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   test('a position is reported as a reading', () => {
     const { events, onReading } = startWatching(platform);
+    jest.setSystemTime(1000);
 
     events.emit('geolocationDidChange', POSITION);
 
@@ -74,8 +75,9 @@ describe.each(PLATFORMS)('on %s', platform => {
     [DENIED, 'denied'],
     [UNAVAILABLE, 'unavailable'],
     [TIMEOUT, 'unavailable'],
-  ])('error %j is reported as %s', (error, expectedFailure) => {
+  ])('error %j after a reading is reported as %s', (error, expectedFailure) => {
     const { events, onFailure } = startWatching(platform);
+    events.emit('geolocationDidChange', POSITION);
 
     events.emit('geolocationError', error);
 
@@ -114,23 +116,22 @@ describe('on android', () => {
     expect(requestMultiple).toHaveBeenCalledWith([FINE, COARSE]);
   });
 
-  test('a watch that found no provider is restarted', () => {
-    const { native, events } = startWatching('android');
+  test('a watch started with the location switch off is reported as denied', () => {
+    const { events, onFailure } = startWatching('android');
 
     events.emit('geolocationError', UNAVAILABLE);
-    jest.runAllTimers();
 
-    expect(native.startObserving).toHaveBeenCalledTimes(2);
+    expect(onFailure).toHaveBeenCalledWith('denied');
   });
 
-  test('stopping the watch cancels a pending restart', () => {
-    const { location, native, events } = startWatching('android');
+  test("satellite time is converted to the phone's clock", () => {
+    const { events, onReading } = startWatching('android');
+    jest.setSystemTime(300_000);
 
-    events.emit('geolocationError', UNAVAILABLE);
-    location.stopWatch();
-    jest.runAllTimers();
+    events.emit('geolocationDidChange', { ...POSITION, timestamp: 1000 });
+    events.emit('geolocationDidChange', { ...POSITION, timestamp: 2000 });
 
-    expect(native.startObserving).toHaveBeenCalledTimes(1);
+    expect(onReading.mock.calls.map(([reading]) => reading.timeMs)).toEqual([300_000, 301_000]);
   });
 });
 

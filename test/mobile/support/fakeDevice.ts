@@ -58,6 +58,7 @@ export function createFakeDevice({
     camera: createFakeCamera(controls),
     imageProcessor: createFakeImageProcessor(controls),
     MapView: FakeMapView,
+    display: { setKeepAwake: jest.fn() },
     files: createFakeFileStore(disk, writeGate, documentsDirectory),
     keyValueStore: createFakeKeyValueStore(disk, writeGate),
     tokenStore: {

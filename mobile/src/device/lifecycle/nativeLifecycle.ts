@@ -1,6 +1,8 @@
 import { AppState, Linking } from 'react-native';
 import type { AppLifecycle } from './AppLifecycle';
 
+let reportedInitialUrl: string | null = null;
+
 export const nativeLifecycle: AppLifecycle = {
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', state => {
@@ -9,7 +11,12 @@ export const nativeLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
-  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  async getInitialUrl() {
+    const url = (await Linking.getInitialURL()) ?? null;
+    if (url === reportedInitialUrl) return null;
+    reportedInitialUrl = url;
+    return url;
+  },
   subscribeToUrls(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();

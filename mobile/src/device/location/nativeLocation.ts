@@ -13,8 +13,6 @@ import {
 } from './locationPermission';
 import type { LocationSource } from './LocationSource';
 
-const RESTART_DELAY_MS = 5000;
-
 const WATCH_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: true,
   // The default is 100 m.
@@ -23,19 +21,21 @@ const WATCH_OPTIONS: GeolocationOptions = {
   interval: 1000,
 };
 
-function toReading({ coords, timestamp }: GeolocationResponse): PositionReading {
+function toReading(
+  { coords, timestamp }: GeolocationResponse,
+  clockOffsetMs: number,
+): PositionReading {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyM: coords.accuracy,
-    timeMs: Math.round(timestamp),
+    timeMs: Math.round(timestamp + clockOffsetMs),
   };
 }
 
 export function createNativeLocation(): LocationSource {
   const isAndroid = Platform.OS === 'android';
   let watchId: number | null = null;
-  let restartTimer: ReturnType<typeof setTimeout> | null = null;
 
   Geolocation.setRNConfiguration({
     // Android's built-in request accepts approximate location. The iOS one stays on, so that it
@@ -47,27 +47,28 @@ export function createNativeLocation(): LocationSource {
   });
 
   function stopWatch(): void {
-    if (restartTimer !== null) clearTimeout(restartTimer);
     if (watchId !== null) Geolocation.clearWatch(watchId);
-    restartTimer = null;
     watchId = null;
   }
 
   const startWatch: LocationSource['startWatch'] = (onReading, onFailure) => {
+    // Null until the first reading.
+    let clockOffsetMs: number | null = null;
+
+    function handlePosition(position: GeolocationResponse): void {
+      // Android stamps satellite time, so on a phone whose clock is fast every fix would look stale.
+      clockOffsetMs ??= isAndroid ? Date.now() - position.timestamp : 0;
+      onReading(toReading(position, clockOffsetMs));
+    }
+
     function handleError({ code }: GeolocationError): void {
       // A watch that starts while Android's location switch is off never receives a reading.
-      if (isAndroid && code === ERROR_CODES.unavailable) {
-        restartTimer ??= setTimeout(() => startWatch(onReading, onFailure), RESTART_DELAY_MS);
-      }
-      onFailure(code === ERROR_CODES.denied ? 'denied' : 'unavailable');
+      const isSwitchedOff = isAndroid && code === ERROR_CODES.unavailable && clockOffsetMs === null;
+      onFailure(code === ERROR_CODES.denied || isSwitchedOff ? 'denied' : 'unavailable');
     }
 
     stopWatch();
-    watchId = Geolocation.watchPosition(
-      position => onReading(toReading(position)),
-      handleError,
-      WATCH_OPTIONS,
-    );
+    watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
   };
 
   return {

@@ -69,6 +69,9 @@ export const packsSlice = createSlice({
       state.manifests[key] ??= pack;
       delete state.downloads[pack.id];
     },
+    downloadFailureDismissed(state, { payload: trailId }: PayloadAction<string>) {
+      if (state.downloads[trailId]?.status === 'failed') delete state.downloads[trailId];
+    },
     packUninstalled(state, { payload }: PayloadAction<PackReference>) {
       delete state.installations[getPackKey(payload)];
       delete state.manifests[getPackKey(payload)];
@@ -88,6 +91,8 @@ export const packsSlice = createSlice({
       ),
     selectInstalledGuides: (state, reference: PackReference) =>
       state.installations[getPackKey(reference)]?.guides ?? NO_GUIDES,
+    selectIsAnyPackDownloading: state =>
+      Object.values(state.downloads).some(({ status }) => status === 'downloading'),
     selectPackDownload: (state, trailId: string): PackDownload | undefined =>
       state.downloads[trailId],
   },
@@ -97,6 +102,7 @@ export const {
   installationsRestored,
   manifestRestored,
   downloadChanged,
+  downloadFailureDismissed,
   packInstalled,
   packUninstalled,
 } = packsSlice.actions;
@@ -107,5 +113,6 @@ export const {
   selectNewestPack,
   selectNewestPackWithGuide,
   selectInstalledGuides,
+  selectIsAnyPackDownloading,
   selectPackDownload,
 } = packsSlice.selectors;
