@@ -17,7 +17,7 @@ import { Section } from '../components/kit/Section';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { useGetAccountQuery } from '../state/queries/accountQueries';
-import { selectUserId } from '../state/session/sessionSlice';
+import { selectHasSessionExpired, selectUserId } from '../state/session/sessionSlice';
 import { endSession } from '../state/session/sessionThunks';
 import { describeError } from '../text/describeError';
 
@@ -49,6 +49,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectUserId) !== null;
+  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const [isDeleting, setIsDeleting] = useState(false);
 
   function signOut(): void {
@@ -56,32 +57,34 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
     void dispatch(endSession('signedOut'));
   }
 
+  const signOutButton = (
+    <Button variant="secondary" icon="logout" label={t('account.signOut')} onPress={signOut} />
+  );
+
   if (!isSignedIn) {
     return (
-      <Screen title={t('account.title')}>
-        <SignInPrompt title={t('account.signedOut')} message={t('account.signInIntro')} />
+      <Screen title={t('account.title')} footer={hasSessionExpired && signOutButton}>
+        <SignInPrompt
+          title={t(hasSessionExpired ? 'account.expiredTitle' : 'account.signedOut')}
+          message={t(hasSessionExpired ? 'account.expired' : 'account.signInIntro')}
+        />
       </Screen>
     );
   }
 
-  const footer = (
-    <>
-      <Button variant="secondary" icon="logout" label={t('account.signOut')} onPress={signOut} />
-      <Button
-        variant="plain"
-        label={t('account.deleteAccount')}
-        onPress={() => setIsDeleting(true)}
-      />
-    </>
-  );
-
   return (
-    <Screen title={t('account.title')} footer={footer}>
+    <Screen title={t('account.title')} footer={signOutButton}>
       <AccountSummary />
       <Section title={t('account.privacyTitle')}>
         <Banner icon="map-marker-outline" message={t('account.privacyLocation')} />
         <Banner icon="camera-outline" message={t('account.privacyPhotos')} />
       </Section>
+      <Button
+        variant="secondary"
+        icon="trash-can-outline"
+        label={t('account.deleteAccount')}
+        onPress={() => setIsDeleting(true)}
+      />
       {isDeleting && (
         <DeleteAccountDialog onDeleted={navigation.goBack} onDismiss={() => setIsDeleting(false)} />
       )}

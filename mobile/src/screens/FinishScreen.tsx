@@ -26,8 +26,8 @@ export function FinishScreen({ navigation, walk, pack }: WalkScreenProps<'Finish
     <Screen footer={footer}>
       <Celebration guide={walk.guide} overline={pack.name} title={t('finish.title')} hasBurst />
       {pack.magicWord !== null && <WordTiles letters={splitLetters(pack.magicWord)} />}
-      <WalkSummary walk={walk} />
       <TreatClaimCard walk={walk} pack={pack} />
+      <WalkSummary walk={walk} />
       <Card>
         {pack.hasStory && (
           <ListRow

@@ -17,6 +17,7 @@ export function StoryScreen({ walk, pack }: WalkProps): ReactElement {
       isScrollable={false}
     >
       <FlatList
+        focusable
         data={listChapters(pack.stops)}
         keyExtractor={chapter => chapter.stopId}
         contentContainerStyle={bodyStyles.content}

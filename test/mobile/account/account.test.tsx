@@ -1,3 +1,4 @@
+import { endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderRuntime } from '../support/renderApp';
 import {
@@ -79,6 +80,16 @@ test('a forgotten password is reset with the e-mailed code', async () => {
 
 test('signing out removes the token from the keychain', async () => {
   await signInWithNewAccount(runtime);
+  await openAccount();
+
+  await pressButton('Sign out');
+
+  expect(runtime.controls.disk.token).toBeNull();
+});
+
+test('an expired session can be signed out', async () => {
+  await signInWithNewAccount(runtime);
+  await runtime.store.dispatch(endSession('expired'));
   await openAccount();
 
   await pressButton('Sign out');

@@ -22,6 +22,12 @@ async function loadPendingImage() {
   await fireEventAsync(await screen.findByLabelText('Photo to check'), 'load');
 }
 
+async function rejectPendingPhoto(reason?: string) {
+  await pressButton('Reject');
+  if (reason) await fillField('Reason (optional)', reason);
+  await pressButton('Reject photo');
+}
+
 test('a pending image is requested with the token in a header and not in its URL', async () => {
   const { server, photos, token } = await openReview();
 
@@ -46,10 +52,9 @@ test('after an approval, the next photo cannot be approved until it has loaded',
 test('a reason goes with its own rejection only', async () => {
   const { photos } = await openReview();
 
-  await fillField('Reason (optional)', 'Too dark');
-  await pressButton('Reject');
+  await rejectPendingPhoto('Too dark');
   await screen.findByText('1 to check');
-  await pressButton('Reject');
+  await rejectPendingPhoto();
 
   await screen.findByText('All checked');
   expect(photos.map(photo => photo.rejectReason)).toEqual(['Too dark', null]);
@@ -57,7 +62,7 @@ test('a reason goes with its own rejection only', async () => {
 
 test('a review updates the pending count on Organise', async () => {
   await openReview();
-  await pressButton('Reject');
+  await rejectPendingPhoto();
   await screen.findByText('1 to check');
 
   await pressButton('Back');
@@ -68,9 +73,8 @@ test('a review updates the pending count on Organise', async () => {
 test('a refused review shows the message and keeps the photo and the reason', async () => {
   const { server } = await openReview();
   server.addFault({ request: /review$/, refuse: 'forbidden' });
-  await fillField('Reason (optional)', 'Too dark');
 
-  await pressButton('Reject');
+  await rejectPendingPhoto('Too dark');
 
   await screen.findByText(REFUSAL_MESSAGE);
   expect(screen.getByText('2 to check')).toBeOnTheScreen();

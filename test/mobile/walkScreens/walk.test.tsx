@@ -1,7 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { FakeMapView } from '../support/FakeMapView';
+import { getOverlay } from '../support/mapQueries';
 import { renderRuntime } from '../support/renderApp';
+import { mockSystemBack } from '../support/systemBack';
 import { pressButton, renderActiveWalk } from '../support/walkSteps';
+import { attachHarness } from '../walks/walkHarness';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -12,6 +15,52 @@ test('with pocket mode switched off, backgrounding pauses the walk', async () =>
   await act(async () => controls.setForeground(false));
 
   expect(getWalk().state).toBe('paused');
+});
+
+test('a fix in the background reaches the map only on return to the foreground', async () => {
+  const runtime = await renderActiveWalk();
+  const { controls, emitReading } = attachHarness(runtime, runtime.walkId);
+  await act(async () => controls.setForeground(false));
+
+  await act(async () => emitReading([5, 0]));
+  expect(getOverlay('walker').data.features).toEqual([]);
+
+  await act(async () => controls.setForeground(true));
+  expect(getOverlay('walker').data.features).not.toEqual([]);
+});
+
+test('the system Back keeps an active walk open', async () => {
+  const pressSystemBack = mockSystemBack();
+  const { getWalk } = await renderActiveWalk();
+
+  await pressSystemBack();
+
+  expect(await screen.findByText('Tap Pause or Leave to stop walking.')).toBeOnTheScreen();
+  expect(getWalk().state).toBe('active');
+});
+
+test('the system Back closes a paused walk', async () => {
+  const pressSystemBack = mockSystemBack();
+  await renderActiveWalk();
+  await pressButton('Pause');
+
+  await pressSystemBack();
+
+  expect(screen.queryByRole('button', { name: 'Leave' })).toBeNull();
+});
+
+test('the system Back dismisses the storage warning and keeps the page below it', async () => {
+  const pressSystemBack = mockSystemBack();
+  const { controls, tickStops } = await renderActiveWalk();
+  await tickStops(1);
+  controls.disk.isFull = true;
+  await pressButton('Add House 1 to favourites');
+  await screen.findByText('Not saved');
+
+  await pressSystemBack();
+
+  expect(screen.queryByText('Not saved')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
 test('opening a trail link during a walk stops tracking', async () => {

@@ -5,6 +5,7 @@ import { colors, radii } from '../../theme/theme';
 import { GuidePortrait } from '../guide/GuidePortrait';
 import { AppText } from '../kit/AppText';
 import { layout } from '../kit/layout';
+import { PageTitle } from '../kit/PageTitle';
 import { StarBurst } from './StarBurst';
 import { StarHalo } from './StarHalo';
 
@@ -32,9 +33,7 @@ export function Celebration({ guide, overline, title, hasBurst }: CelebrationPro
       <AppText variant="label" color="gold" isCentered>
         {overline}
       </AppText>
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
+      <PageTitle title={title} isCentered />
     </View>
   );
 }

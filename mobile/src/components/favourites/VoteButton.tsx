@@ -29,7 +29,6 @@ export function VoteButton({
     <Button
       label={t('favourites.vote')}
       accessibilityLabel={t('favourites.voteFor', { name })}
-      variant={isDisabled ? 'secondary' : 'primary'}
       isDisabled={isDisabled}
       isLoading={isLoading}
       onPress={() => requireSignIn(submitVote)}

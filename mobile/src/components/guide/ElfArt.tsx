@@ -23,9 +23,6 @@ const ear = (
 export function ElfArt({ eyes, isMouthOpen, areHandsRaised }: Expression): ReactElement {
   return (
     <G>
-      {areHandsRaised && (
-        <RaisedHands sleeveColor={DARK_GREEN} cuffColor="#FFFFFF" mittenColor={RED} />
-      )}
       <Path
         d="M25 115C26 100 40 92 60 92S94 100 95 115Q95 120 90 120H30Q25 120 25 115Z"
         fill={GREEN}
@@ -97,6 +94,9 @@ export function ElfArt({ eyes, isMouthOpen, areHandsRaised }: Expression): React
         strokeWidth={1.5}
         strokeLinecap="round"
       />
+      {areHandsRaised && (
+        <RaisedHands sleeveColor={DARK_GREEN} cuffColor="#FFFFFF" mittenColor={RED} />
+      )}
     </G>
   );
 }

@@ -7,6 +7,7 @@ interface RaisedHandsProps {
   mittenColor: string;
 }
 
+/** Drawn in front of the guide and close to the face, so that a portrait's circle does not clip them. */
 export function RaisedHands({
   sleeveColor,
   cuffColor,
@@ -15,16 +16,16 @@ export function RaisedHands({
   const arm = (
     <G>
       <Path
-        d="M30 112Q14 106 12 88"
+        d="M33 111Q24 104 20 91"
         fill="none"
         stroke={sleeveColor}
         strokeWidth={14}
         strokeLinecap="round"
       />
-      <G transform="rotate(-8 12 84)">
-        <Ellipse cx={12} cy={74} rx={7.5} ry={9} fill={mittenColor} />
-        <Circle cx={19.5} cy={76} r={3.6} fill={mittenColor} />
-        <Rect x={3} y={80} width={18} height={7.5} rx={3.75} fill={cuffColor} />
+      <G transform="translate(19 88) rotate(-22)">
+        <Ellipse cy={-11} rx={8.5} ry={10.5} fill={mittenColor} />
+        <Circle cx={8.5} cy={-8.5} r={4} fill={mittenColor} />
+        <Rect x={-9.5} y={-4} width={19} height={7.5} rx={3.75} fill={cuffColor} />
       </G>
     </G>
   );

@@ -15,9 +15,6 @@ const SKIN = '#F9C9A6';
 export function SantaArt({ eyes, isMouthOpen, areHandsRaised }: Expression): ReactElement {
   return (
     <G>
-      {areHandsRaised && (
-        <RaisedHands sleeveColor={DARK_RED} cuffColor={FUR} mittenColor="#2FAE76" />
-      )}
       <Path
         d="M17 115C18 96 34 86 60 86S102 96 103 115Q103 120 98 120H22Q17 120 17 115Z"
         fill={RED}
@@ -91,6 +88,9 @@ export function SantaArt({ eyes, isMouthOpen, areHandsRaised }: Expression): Rea
       />
       <Circle cx={103.5} cy={47.5} r={8.5} fill={BEARD_SHADOW} />
       <Circle cx={104} cy={46.3} r={7.8} fill={FUR} />
+      {areHandsRaised && (
+        <RaisedHands sleeveColor={DARK_RED} cuffColor={FUR} mittenColor="#FFC94D" />
+      )}
     </G>
   );
 }

@@ -34,7 +34,9 @@ export function Button({
   isLoading = false,
   style,
 }: ButtonProps): ReactElement {
-  const { surface, contentColor } = buttonVariants[variant];
+  // Dimmed gold turns brown on the night colour, and still looks like the next thing to tap.
+  const shownVariant = isDisabled && variant === 'primary' ? 'secondary' : variant;
+  const { surface, contentColor } = buttonVariants[shownVariant];
   return (
     <Touchable
       aria-label={accessibilityLabel}

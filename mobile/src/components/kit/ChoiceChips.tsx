@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xs,
     minHeight: targetSizes.regular,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderColor: colors.border,
     borderRadius: radii.pill,
     borderWidth: 1,

@@ -7,6 +7,7 @@ import type { ButtonProps } from './Button';
 import { Garland } from './Garland';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 interface EmptyStateProps {
   title: string;
@@ -17,9 +18,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactScreen();
   return (
     <View style={styles.container}>
-      {icon && <Garland width={160} />}
+      {icon && !isCompact && <Garland width={160} />}
       {icon && <Icon name={icon} size={56} color="quietText" />}
       <AppText role="heading" variant="heading" isCentered>
         {title}

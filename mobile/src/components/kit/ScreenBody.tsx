@@ -12,7 +12,11 @@ export interface ScreenBodyProps {
 export function ScreenBody({ children, isScrollable = true }: ScreenBodyProps): ReactElement {
   if (!isScrollable) return <View style={layout.fill}>{children}</View>;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyles.content}>
+    <ScrollView
+      focusable
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={bodyStyles.content}
+    >
       {children}
     </ScrollView>
   );

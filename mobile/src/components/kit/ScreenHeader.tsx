@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/theme';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { layout } from './layout';
 import { Row } from './Row';
 
@@ -15,17 +13,9 @@ interface ScreenHeaderProps {
 
 /** The header of a screen on the stack: Back, the title and an optional action. */
 export function ScreenHeader({ title, action }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Row gap="sm" style={styles.header}>
-      <IconButton
-        icon="arrow-left"
-        variant="plain"
-        color="text"
-        accessibilityLabel={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton />
       <AppText role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
         {title}
       </AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectIsStorageFailing } from '../../state/device/deviceSlice';
 import { useAppSelector, useServices } from '../../state/hooks';
-import { Dialog } from './Dialog';
+import { RootDialog } from './RootDialog';
 
 function StorageDialog(): ReactElement | null {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ function StorageDialog(): ReactElement | null {
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
   return (
-    <Dialog
+    <RootDialog
       title={t('common.storageFullTitle')}
       message={t('common.storageFull')}
       actions={[{ label: t('common.retry'), onPress: persistence.flush }]}

@@ -34,6 +34,8 @@ export function TextField({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.quietText}
+        // On iOS the keyboard can cover a multiline input that scrolls by itself.
+        scrollEnabled={!inputProps.multiline}
         selectionColor={colors.gold}
         onFocus={event => {
           setIsFocused(true);

@@ -11,6 +11,9 @@ import { selectNewestPackWithGuide } from '../../state/packs/packsSlice';
 import { AppText } from '../kit/AppText';
 import { Button } from '../kit/Button';
 import { Dialog } from '../kit/Dialog';
+import { layout } from '../kit/layout';
+import { Row } from '../kit/Row';
+import { SideButton } from '../kit/SideButton';
 import { DownloadStatus } from './DownloadStatus';
 import { useWalkLaunch } from './useWalkLaunch';
 
@@ -85,25 +88,29 @@ export function NewWalkActions({
   return (
     <>
       {download?.status === 'downloading' && <DownloadStatus download={download} />}
-      <Button
-        label={t('walk.launch.start')}
-        icon="walk"
-        size="large"
-        isLoading={isBusy}
-        onPress={() => (leftWalk ? setIsOfferingCarryOver(true) : runRequest({ type: 'start' }))}
-      />
+      <Row gap="sm">
+        {!readyPack && !isBusy && (
+          <SideButton
+            icon="download"
+            size="large"
+            label={t('walk.launch.download')}
+            accessibilityLabel={t('walk.launch.downloadForLater')}
+            onPress={() => runRequest({ type: 'download' })}
+          />
+        )}
+        <Button
+          label={t('walk.launch.start')}
+          icon="walk"
+          size="large"
+          isLoading={isBusy}
+          onPress={() => (leftWalk ? setIsOfferingCarryOver(true) : runRequest({ type: 'start' }))}
+          style={layout.fill}
+        />
+      </Row>
       {readyPack && (
         <AppText variant="caption" color="holly" isCentered>
           {t('walk.launch.downloaded')}
         </AppText>
-      )}
-      {!readyPack && !isBusy && (
-        <Button
-          label={t('walk.launch.downloadForLater')}
-          icon="download"
-          variant="plain"
-          onPress={() => runRequest({ type: 'download' })}
-        />
       )}
       {isOfferingCarryOver && leftWalk && (
         <Dialog

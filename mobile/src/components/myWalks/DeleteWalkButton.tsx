@@ -19,6 +19,7 @@ export function DeleteWalkButton({ walkId, trailName }: DeleteWalkButtonProps): 
     <>
       <IconButton
         icon="trash-can-outline"
+        color="berryText"
         size="large"
         accessibilityLabel={t('myWalks.deleteWalk', { name: trailName })}
         onPress={() => setIsConfirming(true)}

@@ -36,6 +36,7 @@ export function DownloadedTrailCard({ pack }: { pack: TrailPack }): ReactElement
         />
         <IconButton
           icon="trash-can-outline"
+          color="berryText"
           accessibilityLabel={t('myWalks.removeDownload', { name })}
           onPress={() => dispatch(removePackIfUnused(getPackReference(pack))).catch(showErrorToast)}
         />

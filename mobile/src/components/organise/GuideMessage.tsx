@@ -7,6 +7,7 @@ import { AppText } from '../kit/AppText';
 import { Garland } from '../kit/Garland';
 import { layout } from '../kit/layout';
 import { Row } from '../kit/Row';
+import { useIsCompactScreen } from '../kit/useIsCompactScreen';
 
 interface GuideMessageProps {
   mood: 'idle' | 'speaking' | 'cheering';
@@ -17,17 +18,23 @@ interface GuideMessageProps {
 
 /** A full-screen status, announced by both guides. */
 export function GuideMessage({ mood, title, message, children }: GuideMessageProps): ReactElement {
+  const isCompact = useIsCompactScreen();
   return (
     <View style={styles.container}>
       <View aria-hidden style={layout.centered}>
-        <Garland width={240} />
+        {!isCompact && <Garland width={240} />}
         <Row>
           {GUIDES.map(guide => (
             <GuidePortrait key={guide} guide={guide} size={104} mood={mood} />
           ))}
         </Row>
       </View>
-      <AppText role="heading" aria-live="polite" variant="title" isCentered>
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant={isCompact ? 'heading' : 'title'}
+        isCentered
+      >
         {title}
       </AppText>
       <AppText color="quietText" isCentered>

@@ -27,6 +27,7 @@ export function VoteTally({ results, header }: VoteTallyProps): ReactElement {
   );
   return (
     <FlatList
+      focusable
       data={counts}
       keyExtractor={count => count.stopId}
       contentContainerStyle={bodyStyles.content}

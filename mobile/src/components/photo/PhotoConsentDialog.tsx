@@ -5,8 +5,8 @@ import { selectPhotosAwaitingConsent } from '../../state/photos/photoSelectors';
 import { photoKeptAsDraft } from '../../state/photos/photosSlice';
 import { submitPhoto } from '../../state/photos/submitPhoto';
 import { selectUserId } from '../../state/session/sessionSlice';
-import { Dialog } from '../kit/Dialog';
 import { layout } from '../kit/layout';
+import { RootDialog } from '../kit/RootDialog';
 import { Row } from '../kit/Row';
 import { OwnPhotoThumbnail } from './own/OwnPhotoThumbnail';
 
@@ -19,7 +19,7 @@ export function PhotoConsentDialog(): ReactElement | null {
 
   if (userId === null || photos.length === 0) return null;
   return (
-    <Dialog
+    <RootDialog
       title={t('photo.consent.title', { count: photos.length })}
       message={t('photo.consent.message', { count: photos.length })}
       actions={[
@@ -36,6 +36,6 @@ export function PhotoConsentDialog(): ReactElement | null {
           <OwnPhotoThumbnail key={photo.id} photo={photo} />
         ))}
       </Row>
-    </Dialog>
+    </RootDialog>
   );
 }

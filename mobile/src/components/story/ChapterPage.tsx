@@ -38,6 +38,14 @@ export function ChapterPage({ walk, pack, chapter }: ChapterPageProps): ReactEle
           {t('walk.story.chapter', { number: chapter.number })}
         </AppText>
       </View>
+      {!isFolded && hasAudio && (
+        <Button
+          variant="secondary"
+          icon={isPlaying ? 'stop' : 'volume-high'}
+          label={isPlaying ? t('walk.story.stopListening') : t(`walk.story.listen.${walk.guide}`)}
+          onPress={() => (isPlaying ? stopPlayback() : playChapter(walk.id, stopId))}
+        />
+      )}
       <AppText variant={isFolded ? 'body' : 'story'} color="ink" isCentered={isFolded}>
         {isFolded ? t('walk.story.folded') : chapter.text}
       </AppText>
@@ -47,14 +55,6 @@ export function ChapterPage({ walk, pack, chapter }: ChapterPageProps): ReactEle
           icon="book-open-page-variant"
           label={t('walk.story.readNow')}
           onPress={() => setChapterRead(walk.id, stopId, true)}
-        />
-      )}
-      {!isFolded && hasAudio && (
-        <Button
-          variant="secondary"
-          icon={isPlaying ? 'stop' : 'volume-high'}
-          label={isPlaying ? t('walk.story.stopListening') : t(`walk.story.listen.${walk.guide}`)}
-          onPress={() => (isPlaying ? stopPlayback() : playChapter(walk.id, stopId))}
         />
       )}
     </View>

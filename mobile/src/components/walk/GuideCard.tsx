@@ -3,8 +3,7 @@ import type { Guidance } from '@glimmerlane/core/walk/guidance';
 import { t } from 'i18next';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useAppSelector } from '../../state/hooks';
+import { StyleSheet } from 'react-native';
 import { selectCaption, selectIsSpeaking } from '../../state/walks/guidanceSlice';
 import { formatDistance } from '../../text/format';
 import { spacing } from '../../theme/theme';
@@ -12,17 +11,16 @@ import { GuidePortrait } from '../guide/GuidePortrait';
 import { AppText } from '../kit/AppText';
 import { Card } from '../kit/Card';
 import { layout } from '../kit/layout';
+import { useIsCompactScreen } from '../kit/useIsCompactScreen';
 import { TurnIndicator } from './TurnIndicator';
 import { useGuidanceValue } from './useGuidanceValue';
+import { useVisibleSelector } from './useVisibleSelector';
 
 interface GuideCardProps {
   walkId: string;
   guide: Guide;
   isActive: boolean;
 }
-
-/** On a shorter screen the card shrinks, to leave room for the map. */
-const MIN_REGULAR_WINDOW_HEIGHT = 640;
 
 const COMPASS_POINTS = [
   'north',
@@ -51,9 +49,9 @@ export const GuideCard = memo(function GuideCard({
   guide,
   isActive,
 }: GuideCardProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
-  const spokenCaption = useAppSelector(selectCaption);
-  const isSpeaking = useAppSelector(selectIsSpeaking);
+  const isCompact = useIsCompactScreen();
+  const spokenCaption = useVisibleSelector(selectCaption);
+  const isSpeaking = useVisibleSelector(selectIsSpeaking);
   const directLineCaption = useGuidanceValue(walkId, describeDirectLine);
   const caption = directLineCaption ?? spokenCaption ?? t(`walk.idleCaption.${guide}`);
   return (

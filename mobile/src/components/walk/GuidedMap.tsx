@@ -1,21 +1,21 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { WalkProps } from '../../navigation/withWalk';
-import { useAppSelector } from '../../state/hooks';
 import { selectGuidance } from '../../state/walks/walkSelectors';
 import { WalkMap } from '../map/WalkMap';
+import { useVisibleSelector } from './useVisibleSelector';
 
 type MapControlProps = Pick<
   ComponentProps<typeof WalkMap>,
   'cameraMode' | 'onCameraModeChange' | 'onStopPress' | 'padding'
 >;
 
-/** The one component that re-renders on every fix. */
+/** The one component that re-renders on every fix, while it is visible. */
 export function GuidedMap({
   walk,
   pack,
   ...controlProps
 }: WalkProps & MapControlProps): ReactElement | null {
-  const guidance = useAppSelector(state => selectGuidance(state, walk.id));
+  const guidance = useVisibleSelector(state => selectGuidance(state, walk.id));
   if (!guidance) return null;
   return (
     <WalkMap

@@ -9,6 +9,7 @@ import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
 import { layout } from '../kit/layout';
 import { Touchable } from '../kit/Touchable';
+import { useIsCompactScreen } from '../kit/useIsCompactScreen';
 import { StopNumber } from './StopNumber';
 import { useGuidanceValue } from './useGuidanceValue';
 
@@ -26,6 +27,7 @@ export function NextStopSummary({
   onLayout,
 }: NextStopSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
   const stopId = useGuidanceValue(
     walk.id,
     guidance => guidance.targetStopId ?? guidance.nextStopId,
@@ -51,7 +53,11 @@ export function NextStopSummary({
         <AppText variant="caption" color="gold" maxFontSizeMultiplier={1.4}>
           {distance === null ? heading : t('walk.headingWithDistance', { heading, distance })}
         </AppText>
-        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant={isCompact ? 'label' : 'heading'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {stop.name}
         </AppText>
         {missedStop && (

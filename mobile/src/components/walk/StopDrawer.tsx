@@ -1,5 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import type { WalkProps } from '../../navigation/withWalk';
 import { useWalkController } from '../../state/hooks';
 import { spacing } from '../../theme/theme';
 import { Sheet, SHEET_HANDLE_HEIGHT } from '../kit/Sheet';
+import { useSystemBack } from '../kit/useSystemBack';
 import { NextStopSummary } from './NextStopSummary';
 import { StopRow } from './StopRow';
 import { useGuidanceValue } from './useGuidanceValue';
@@ -23,12 +25,14 @@ export function StopDrawer({
   collapsedHeight,
   onCollapsedHeightChange,
 }: StopDrawerProps): ReactElement {
+  const isFocused = useIsFocused();
   const { leadToStop } = useWalkController();
   const sheet = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const targetStopId = useGuidanceValue(walk.id, guidance => guidance.targetStopId);
   const canLead = walk.state === 'active' && !walk.manualMode;
+  useSystemBack(isFocused && isExpanded, () => sheet.current?.collapse());
 
   const handleLead = useCallback(
     (stopId: string) => {

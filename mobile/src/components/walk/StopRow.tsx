@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/stack';
 import { useWalkController } from '../../state/hooks';
-import { targetSizes } from '../../theme/theme';
 import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
@@ -43,8 +42,9 @@ export const StopRow = memo(function StopRow({
         subtitle={t('walk.tickedSubtitle')}
         leading={<StopNumber order={order} status="visited" />}
         trailing={
-          <View style={styles.tick}>
+          <View style={styles.actions}>
             <Icon name="check-circle" size={32} color="holly" />
+            <Icon name="chevron-right" color="quietText" />
           </View>
         }
         onPress={() => navigation.navigate('StopArrived', { walkId, stopId })}
@@ -86,6 +86,5 @@ export const StopRow = memo(function StopRow({
 });
 
 const styles = StyleSheet.create({
-  tick: { width: targetSizes.large, alignItems: 'center' },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -107,11 +107,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: targetSizes.large,
+    paddingHorizontal: spacing.xs,
     minHeight: targetSizes.large + spacing.xs,
     backgroundColor: colors.raised,
     borderRadius: radii.card,
   },
-  primaryButton: { flex: 1.8, backgroundColor: colors.gold },
+  primaryButton: { flexGrow: 3, backgroundColor: colors.gold },
   label: { fontSize: 13, lineHeight: 18 },
 });

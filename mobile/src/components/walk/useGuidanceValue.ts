@@ -1,13 +1,13 @@
 import type { Guidance } from '@glimmerlane/core/walk/guidance';
-import { useAppSelector } from '../../state/hooks';
 import { selectGuidance } from '../../state/walks/walkSelectors';
+import { useVisibleSelector } from './useVisibleSelector';
 
 /** Re-renders on a fix only if the picked value changes, so pick a primitive. */
 export function useGuidanceValue<Value>(
   walkId: string,
   pickValue: (guidance: Guidance) => Value,
 ): Value | null {
-  return useAppSelector(state => {
+  return useVisibleSelector(state => {
     const guidance = selectGuidance(state, walkId);
     return guidance ? pickValue(guidance) : null;
   });

@@ -11,7 +11,7 @@ import Animated, {
 import { colors } from '../../theme/theme';
 import { Icon } from '../kit/Icon';
 import { layout } from '../kit/layout';
-import { LetterTile, TILE_RADIUS } from './LetterTile';
+import { LetterTile, TILE_RADIUS_FRACTION } from './LetterTile';
 
 interface LandingLetterTileProps {
   letter: string;
@@ -47,7 +47,15 @@ export function LandingLetterTile({ letter, size }: LandingLetterTileProps): Rea
       <LetterTile letter={null} size={size} />
       <Animated.View style={[layout.inertOverlay, tileStyle]}>
         <LetterTile letter={letter} size={size} />
-        <Animated.View style={[layout.inertOverlay, layout.centered, styles.back, backStyle]}>
+        <Animated.View
+          style={[
+            layout.inertOverlay,
+            layout.centered,
+            styles.back,
+            { borderRadius: size * TILE_RADIUS_FRACTION },
+            backStyle,
+          ]}
+        >
           <Icon name="snowflake" size={size * 0.7} color="white" />
         </Animated.View>
       </Animated.View>
@@ -57,5 +65,5 @@ export function LandingLetterTile({ letter, size }: LandingLetterTileProps): Rea
 
 const styles = StyleSheet.create({
   slot: { zIndex: 1 },
-  back: { backgroundColor: colors.berry, borderRadius: TILE_RADIUS },
+  back: { backgroundColor: colors.berry },
 });

@@ -10,7 +10,7 @@ interface LetterTileProps {
   size: number;
 }
 
-export const TILE_RADIUS = 10;
+export const TILE_RADIUS_FRACTION = 0.25;
 
 export function LetterTile({ letter, size }: LetterTileProps): ReactElement {
   return (
@@ -18,7 +18,7 @@ export function LetterTile({ letter, size }: LetterTileProps): ReactElement {
       style={[
         layout.centered,
         letter === null ? styles.empty : styles.found,
-        { width: size, height: size * 1.2 },
+        { width: size, height: size * 1.2, borderRadius: size * TILE_RADIUS_FRACTION },
       ]}
     >
       <AppText
@@ -37,13 +37,11 @@ const styles = StyleSheet.create({
   empty: {
     backgroundColor: colors.night,
     borderColor: colors.outline,
-    borderRadius: TILE_RADIUS,
     borderStyle: 'dashed',
     borderWidth: 1.5,
   },
   found: {
     backgroundColor: colors.gold,
-    borderRadius: TILE_RADIUS,
     boxShadow: '0 3px 0 #C98A1B, 0 0 16px rgba(255, 201, 77, 0.4)',
   },
 });

@@ -3,6 +3,7 @@ export const account = {
   signIn: 'Sign in',
   signInIntro:
     'An account lets you vote, send photos and organise trails. Walking never needs one.',
+  expiredTitle: 'Your sign-in has run out',
   expired: 'Please sign in again. Everything on this phone has been kept.',
   email: 'E-mail',
   password: 'Password',

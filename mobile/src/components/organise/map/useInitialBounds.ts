@@ -2,9 +2,8 @@ import type { DraftContent } from '@glimmerlane/core/editing/draftContent';
 import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { useState } from 'react';
 import { useGetCoverageQuery } from '../../../state/queries/trailQueries';
+import { WORLD_BOUNDS } from '../../map/camera/worldBounds';
 import { getPlaceBounds, getStopBounds } from './editorBounds';
-
-const WORLD_BOUNDS: Bounds = [-170, -55, 170, 70];
 
 function getContentBounds({ stops, centre }: DraftContent, stopId: string | null): Bounds | null {
   const focusedStop = stops.find(stop => stop.id === stopId);

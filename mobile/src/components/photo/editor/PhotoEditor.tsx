@@ -12,6 +12,7 @@ import { Button } from '../../kit/Button';
 import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { Screen } from '../../kit/Screen';
+import { SideButton } from '../../kit/SideButton';
 import { StatusPill } from '../../kit/StatusPill';
 import { MeasuredArea } from '../composition/MeasuredArea';
 import { usePhotoExport } from '../composition/usePhotoExport';
@@ -41,27 +42,25 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
   }
 
   const footer = (
-    <Row gap="sm" isWrapping>
-      <Button
-        variant="secondary"
+    <Row gap="sm">
+      <SideButton
+        icon="camera-retake"
         label={t('photo.editor.retake')}
         isDisabled={isExporting}
         onPress={retakePhoto}
-        style={styles.secondaryAction}
       />
-      <Button
-        variant="secondary"
+      <SideButton
+        icon="download"
         label={t('photo.save')}
         accessibilityLabel={t('photo.saveToPhone')}
         isDisabled={isExporting}
         onPress={() => void saveToPhone(photo)}
-        style={styles.secondaryAction}
       />
       <Button
         label={t('photo.editor.submit')}
         isDisabled={isExporting}
         onPress={() => void exportPhoto(photo).then(setPathToConfirm)}
-        style={styles.submit}
+        style={layout.fill}
       />
     </Row>
   );
@@ -98,8 +97,6 @@ export function PhotoEditor({ photo }: PhotoEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  secondaryAction: { flexGrow: 1 },
-  submit: { flexGrow: 4 },
   refusal: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   inert: { pointerEvents: 'none' },
 });

@@ -29,8 +29,7 @@ export function DeletePhotoButton({ photo, onDelete }: DeletePhotoButtonProps): 
     <>
       <IconButton
         icon="trash-can-outline"
-        variant="plain"
-        color="quietText"
+        color="berryText"
         accessibilityLabel={t('photo.own.deleteLabel', { title: getPhotoTitle(photo) })}
         onPress={() => setIsConfirming(true)}
       />

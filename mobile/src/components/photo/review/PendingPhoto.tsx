@@ -1,8 +1,8 @@
-import type { Photo, ReviewInput } from '@glimmerlane/core/model/photo';
+import type { Photo } from '@glimmerlane/core/model/photo';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReviewPhotoMutation } from '../../../state/queries/photoQueries';
 import { spacing } from '../../../theme/theme';
 import { Button } from '../../kit/Button';
@@ -10,7 +10,7 @@ import { layout } from '../../kit/layout';
 import { Row } from '../../kit/Row';
 import { showErrorToast } from '../../kit/showToast';
 import { ServerImage } from '../ServerImage';
-import { ReasonField } from './ReasonField';
+import { RejectDialog } from './RejectDialog';
 
 interface PendingPhotoProps {
   photo: Photo;
@@ -18,57 +18,55 @@ interface PendingPhotoProps {
 
 export function PendingPhoto({ photo }: PendingPhotoProps): ReactElement {
   const { t } = useTranslation();
-  const [reviewPhoto, { isLoading, originalArgs }] = useReviewPhotoMutation();
-  const [reason, setReason] = useState('');
+  const [reviewPhoto, { isLoading }] = useReviewPhotoMutation();
+  const [isRejecting, setIsRejecting] = useState(false);
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const handleImageLoad = useCallback(() => setIsImageLoaded(true), []);
 
-  function sendReview(input: ReviewInput): void {
-    reviewPhoto({ photo, ...input })
-      .unwrap()
-      .catch(showErrorToast);
+  function approvePhoto(): void {
+    reviewPhoto({ photo, decision: 'approve' }).unwrap().catch(showErrorToast);
+  }
+
+  function closeDialog(): void {
+    setIsRejecting(false);
   }
 
   return (
     <>
-      <ScrollView style={layout.fill} contentContainerStyle={styles.picture}>
+      <View style={layout.fill}>
         <ServerImage
           path={photo.imageUrl}
           isPrivate
           accessibilityLabel={t('photo.review.photoLabel')}
           onLoad={handleImageLoad}
         />
-      </ScrollView>
-      <View style={styles.form}>
-        <ReasonField value={reason} onChangeText={setReason} />
-        <Row gap="sm" isWrapping>
-          <Button
-            variant="secondary"
-            icon="close"
-            label={t('photo.review.reject')}
-            isDisabled={isLoading}
-            isLoading={isLoading && originalArgs?.decision === 'reject'}
-            onPress={() => sendReview({ decision: 'reject', reason: reason.trim() || null })}
-            style={styles.decision}
-          />
-          <Button
-            icon="check"
-            label={t('photo.review.approve')}
-            // A double tap must not publish the next photo before it has been seen.
-            isDisabled={isLoading || !isImageLoaded}
-            isLoading={isLoading && originalArgs?.decision === 'approve'}
-            onPress={() => sendReview({ decision: 'approve' })}
-            style={styles.decision}
-          />
-        </Row>
       </View>
+      <Row gap="sm" isWrapping style={styles.decisions}>
+        <Button
+          variant="secondary"
+          label={t('photo.review.reject')}
+          isDisabled={isLoading}
+          onPress={() => setIsRejecting(true)}
+          style={styles.decision}
+        />
+        <Button
+          icon="check"
+          label={t('photo.review.approve')}
+          // A double tap must not publish the next photo before it has been seen.
+          isDisabled={!isImageLoaded}
+          isLoading={isLoading}
+          onPress={approvePhoto}
+          style={styles.decision}
+        />
+      </Row>
+      {isRejecting && (
+        <RejectDialog photo={photo} onRejected={closeDialog} onDismiss={closeDialog} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text the picture scrolls, rather than becoming too small to judge.
-  picture: { flexGrow: 1, minHeight: 260 },
-  form: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  decisions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   decision: { flexGrow: 1 },
 });
