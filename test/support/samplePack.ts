@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { computeBounds, expandBounds, getBoundsCentre } from '@glimmerlane/core/geo/bounds';
-import { getPointAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
+import { getPositionAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { createProjection, toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { Guide } from '@glimmerlane/core/model/guide';
@@ -68,7 +68,7 @@ export function createSamplePack({
     id: createUuid(index + 1),
     order: index + 1,
     name: `House ${index + 1}`,
-    location: toLatLng(route.projection.unproject(getPointAt(route, atRouteM))),
+    location: toLatLng(getPositionAt(route, atRouteM)),
     atRouteM,
     lookFor: `Display ${index + 1}`,
     about: `About house ${index + 1}`,

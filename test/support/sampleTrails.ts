@@ -1,10 +1,15 @@
-import { getPointAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
+import {
+  getPositionAt,
+  measureBearingBetween,
+  measureLine,
+} from '@glimmerlane/core/geo/measuredLine';
 import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
-import { measureBearing, measureTurnAngle } from '@glimmerlane/core/geo/plane';
-import { createProjection, toLatLng } from '@glimmerlane/core/geo/projection';
+import { measureTurnAngle } from '@glimmerlane/core/geo/plane';
+import { toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { LngLat } from '@glimmerlane/core/model/geometry';
 import type { TrailDescription, WalkLine } from '@glimmerlane/core/walk/walkTrail';
+import { sampleProjection } from './samplePack';
 import { createRandomSource } from './simulatedWalk';
 
 const CORNER_REACH_M = 10;
@@ -15,10 +20,9 @@ const MIN_CORNER_SPACING_M = 20;
 function listCornerLines(route: MeasuredLine): WalkLine[] {
   const lines: WalkLine[] = [];
   route.distancesM.slice(1, -1).forEach(atRouteM => {
-    const corner = getPointAt(route, atRouteM);
     const angleDeg = measureTurnAngle(
-      measureBearing(getPointAt(route, atRouteM - CORNER_REACH_M), corner),
-      measureBearing(corner, getPointAt(route, atRouteM + CORNER_REACH_M)),
+      measureBearingBetween(route, atRouteM - CORNER_REACH_M, atRouteM),
+      measureBearingBetween(route, atRouteM, atRouteM + CORNER_REACH_M),
     );
     const spacingM = atRouteM - (lines.at(-1)?.atRouteM ?? 0);
     if (Math.abs(angleDeg) < MIN_CORNER_DEG || spacingM < MIN_CORNER_SPACING_M) return;
@@ -40,7 +44,7 @@ export function createTrailAlong(
     stops: stopDistancesM.map((atRouteM, index) => ({
       id: `stop-${index + 1}`,
       order: index + 1,
-      location: toLatLng(route.projection.unproject(getPointAt(route, atRouteM))),
+      location: toLatLng(getPositionAt(route, atRouteM)),
       radiusM: 25,
       atRouteM,
     })),
@@ -73,7 +77,7 @@ export function generateTrail(seed: number, lengthM: number): TrailDescription {
   points.push([x + 100, y]);
   stopIndexes.push(points.length - 1);
 
-  const coordinates = points.map(createProjection([-3, 51.5]).unproject);
+  const coordinates = points.map(sampleProjection.unproject);
   const { distancesM } = measureLine(coordinates);
   return createTrailAlong(
     coordinates,

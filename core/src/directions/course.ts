@@ -1,4 +1,3 @@
-import { getPointAt } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
 import { measureBearing, measureTurnAngle } from '../geo/plane';
 import type { PathJunction, PathSection } from '../routing/plannedRoute';
@@ -22,10 +21,6 @@ export interface Course {
 
 const MIN_REVERSAL_DEG = 177;
 export const TOLERANCE_M = 0.2;
-
-export function measureBearingBetween(line: MeasuredLine, startM: number, endM: number): number {
-  return measureBearing(getPointAt(line, startM), getPointAt(line, endM));
-}
 
 export function getWayBefore({ sections }: Course, distanceM: number): PathSection {
   return (

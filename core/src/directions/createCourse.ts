@@ -1,16 +1,9 @@
-import { getPointAt, measureLine, sliceLine } from '../geo/measuredLine';
+import { getPointAt, measureBearingBetween, measureLine, sliceLine } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
 import { measurePointDistance, measureTurnAngle } from '../geo/plane';
 import type { Point, Projection } from '../geo/projection';
 import type { PathJunction, StreetPath } from '../routing/plannedRoute';
-import {
-  collapseSpur,
-  findReversals,
-  getWayAfter,
-  measureBearingBetween,
-  TOLERANCE_M,
-  toRouteDistance,
-} from './course';
+import { collapseSpur, findReversals, getWayAfter, TOLERANCE_M, toRouteDistance } from './course';
 import type { Course, Spur } from './course';
 
 /** A stop's radius reaches 10 m past the route, so it ticks from the mouth of such a spur. */

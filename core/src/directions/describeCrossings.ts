@@ -1,7 +1,8 @@
+import { measureBearingBetween } from '../geo/measuredLine';
 import { measureTurnAngle } from '../geo/plane';
 import type { TurnDirection } from '../model/guide';
 import type { JunctionBranch, WayDescription } from '../routing/plannedRoute';
-import { getWayAfter, getWayBefore, measureBearingBetween } from './course';
+import { getWayAfter, getWayBefore } from './course';
 import type { Course } from './course';
 import type { Intersection } from './findIntersections';
 import { classifyAngle } from './manoeuvre';

@@ -1,6 +1,8 @@
+import { measureBearingBetween } from '../geo/measuredLine';
 import { measureTurnAngle } from '../geo/plane';
+import { sortByRoute } from '../geo/routeOrder';
 import type { PathJunction } from '../routing/plannedRoute';
-import { getWayAfter, getWayBefore, measureBearingBetween } from './course';
+import { getWayAfter, getWayBefore } from './course';
 import type { Course } from './course';
 import { isCarriageway, isRoadside } from './ways';
 
@@ -63,7 +65,8 @@ export function findDecisionNodes(course: Course, boundariesM: number[]): PathJu
     ...findWayChanges(course),
     ...findPavementCorners(course, boundariesM),
   ].map(atRouteM => ({ atRouteM, otherBranches: [] }));
-  return [...findChoices(course), ...branchlessNodes]
-    .filter(node => isClearOf(boundariesM, node.atRouteM, MIN_CLEARANCE_M))
-    .sort((first, second) => first.atRouteM - second.atRouteM);
+  const nodes = [...findChoices(course), ...branchlessNodes].filter(node =>
+    isClearOf(boundariesM, node.atRouteM, MIN_CLEARANCE_M),
+  );
+  return sortByRoute(nodes);
 }

@@ -1,6 +1,7 @@
+import { measureBearingBetween } from '../geo/measuredLine';
 import { measureTurnAngle } from '../geo/plane';
 import type { PathJunction, WayDescription } from '../routing/plannedRoute';
-import { findReversals, getWayAfter, getWayBefore, measureBearingBetween } from './course';
+import { findReversals, getWayAfter, getWayBefore } from './course';
 import type { Course } from './course';
 import { findDecisionNodes } from './findDecisionNodes';
 import { isRoad } from './ways';

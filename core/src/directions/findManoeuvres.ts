@@ -1,12 +1,8 @@
+import { measureBearingBetween } from '../geo/measuredLine';
 import { measureTurnAngle } from '../geo/plane';
+import { sortByRoute } from '../geo/routeOrder';
 import type { StreetPath } from '../routing/plannedRoute';
-import {
-  findReversals,
-  getWayAfter,
-  getWayBefore,
-  measureBearingBetween,
-  toRouteDistance,
-} from './course';
+import { findReversals, getWayAfter, getWayBefore, toRouteDistance } from './course';
 import type { Course } from './course';
 import { createCourse } from './createCourse';
 import { describeCrossings } from './describeCrossings';
@@ -54,9 +50,7 @@ function countEarlierTurnings(course: Course, manoeuvre: Manoeuvre, previousM: n
 /** The points of a path at which a walker needs a direction, in order. */
 export function findManoeuvres(path: StreetPath): Manoeuvre[] {
   const course = createCourse(path);
-  const manoeuvres = [...describeIntersections(course), ...describeReversals(course)].sort(
-    (first, second) => first.atRouteM - second.atRouteM,
-  );
+  const manoeuvres = sortByRoute([...describeIntersections(course), ...describeReversals(course)]);
   return manoeuvres.map((manoeuvre, index) => ({
     ...manoeuvre,
     atRouteM: toRouteDistance(course, manoeuvre.atRouteM),

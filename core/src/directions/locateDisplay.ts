@@ -1,7 +1,7 @@
-import { getPointAt } from '../geo/measuredLine';
+import { getPointAt, measureBearingBetween } from '../geo/measuredLine';
 import { measureBearing, measurePointDistance, measureTurnAngle } from '../geo/plane';
 import type { RouteStop } from '../routing/plannedRoute';
-import { getWayAfter, measureBearingBetween, toCourseDistance } from './course';
+import { getWayAfter, toCourseDistance } from './course';
 import type { Course } from './course';
 import type { Departure, StopCue } from './cue';
 import type { Side } from './manoeuvre';

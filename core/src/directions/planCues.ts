@@ -1,4 +1,5 @@
 import { getPointAt } from '../geo/measuredLine';
+import { sortByRoute } from '../geo/routeOrder';
 import type { Stop } from '../model/stop';
 import type { PlannedRoute } from '../routing/plannedRoute';
 import { getWayAfter, toCourseDistance } from './course';
@@ -81,7 +82,5 @@ export function planCues(route: PlannedRoute, stops: Stop[]): Cue[] {
   }));
   const hasMagicWord = stops.some(stop => stop.letterIndex !== null);
   const finish: Cue = { type: 'finish', key: 'finish', atRouteM: route.lengthM, hasMagicWord };
-  return [...busyRoads, ...guidance, ...planComfort(course, guidance), finish].sort(
-    (first, second) => first.atRouteM - second.atRouteM,
-  );
+  return sortByRoute([...busyRoads, ...guidance, ...planComfort(course, guidance), finish]);
 }

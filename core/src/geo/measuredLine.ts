@@ -1,5 +1,5 @@
 import type { LngLat } from '../model/geometry';
-import { clamp, interpolatePoint, measurePointDistance } from './plane';
+import { clamp, interpolatePoint, measureBearing, measurePointDistance } from './plane';
 import { createProjection } from './projection';
 import type { Point, Projection } from './projection';
 
@@ -24,7 +24,7 @@ export function measureLine(coordinates: LngLat[]): MeasuredLine {
 }
 
 /** The index of the first point of the segment that contains `distanceM`. */
-export function findSegmentIndex({ distancesM }: MeasuredLine, distanceM: number): number {
+function findSegmentIndex({ distancesM }: MeasuredLine, distanceM: number): number {
   let low = 0;
   let high = distancesM.length - 2;
   while (low < high) {
@@ -42,6 +42,14 @@ export function getPointAt(line: MeasuredLine, distanceM: number): Point {
   const segmentLengthM = line.distancesM[index + 1] - startM;
   const fraction = segmentLengthM === 0 ? 0 : clamp((distanceM - startM) / segmentLengthM, 0, 1);
   return interpolatePoint(line.points[index], line.points[index + 1], fraction);
+}
+
+export function getPositionAt(line: MeasuredLine, distanceM: number): LngLat {
+  return line.projection.unproject(getPointAt(line, distanceM));
+}
+
+export function measureBearingBetween(line: MeasuredLine, startM: number, endM: number): number {
+  return measureBearing(getPointAt(line, startM), getPointAt(line, endM));
 }
 
 export function sliceLine(line: MeasuredLine, startM: number, endM: number): Point[] {

@@ -38,3 +38,8 @@ export function measureDistanceM(from: LngLat, to: LngLat): number {
   const eastM = (to[0] - from[0]) * getMetresPerLongitudeDegree((from[1] + to[1]) / 2);
   return Math.hypot(eastM, (to[1] - from[1]) * METRES_PER_DEGREE);
 }
+
+/** Rounds to OpenStreetMap's precision, about a centimetre. */
+export function roundPosition([lng, lat]: LngLat): LngLat {
+  return [Math.round(lng * 1e7) / 1e7, Math.round(lat * 1e7) / 1e7];
+}

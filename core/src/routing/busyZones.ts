@@ -1,11 +1,11 @@
 import { area, EndType, inflatePaths, JoinType } from 'clipper2-ts';
 import { sliceLine } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
+import { roundPosition } from '../geo/projection';
 import type { Polygon } from '../model/geometry';
 import type { BusyZone } from '../model/route';
 import { mergeStretches, ZONE_RADIUS_M } from './busyStretches';
 import type { BusyStretch } from './busyStretches';
-import { roundPosition } from './tracePath';
 
 /** A longer stretch is announced as a walk beside the road, even if it also crosses it. */
 const MAX_CROSSING_LENGTH_M = 60;

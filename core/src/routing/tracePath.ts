@@ -1,7 +1,7 @@
 import { measureLine } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
-import type { Point } from '../geo/projection';
+import { roundPosition, type Point } from '../geo/projection';
 import type { LngLat } from '../model/geometry';
 import type { PathStep } from './pathSearch';
 import { getSegmentPoint } from './segmentGeometry';
@@ -21,11 +21,6 @@ export interface TracedPath {
   coordinates: LngLat[];
   line: MeasuredLine;
   steps: MeasuredStep[];
-}
-
-/** Rounds to OpenStreetMap's precision, about a centimetre. */
-export function roundPosition([lng, lat]: LngLat): LngLat {
-  return [Math.round(lng * 1e7) / 1e7, Math.round(lat * 1e7) / 1e7];
 }
 
 function listSteps(lastStep: PathStep): PathStep[] {

@@ -1,6 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { isInsideBounds } from '../geo/bounds';
 import { toLngLat } from '../geo/projection';
+import { findNearest } from '../geo/routeOrder';
 import { ZONE_RADIUS_M } from '../routing/busyStretches';
 import type { Detour } from './detour';
 import {
@@ -12,7 +13,6 @@ import {
 } from './engineState';
 import type { Transition } from './engineState';
 import type { Fix } from './fix';
-import { findNearest } from './routeOrder';
 
 const REMINDER_INTERVAL_MS = 120_000;
 /** A zone's own line lies within this distance along the route of where the zone is entered. */

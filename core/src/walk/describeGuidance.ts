@@ -1,4 +1,5 @@
 import { measureBearing, measurePointDistance } from '../geo/plane';
+import { findIndexFrom, type RouteItem } from '../geo/routeOrder';
 import type { TurnDirection } from '../model/guide';
 import { getRemainingM } from './detour';
 import { isLeadingToStop } from './diversion';
@@ -6,8 +7,6 @@ import type { Diversion, EngineState } from './engineState';
 import type { Fix } from './fix';
 import type { Guidance, NextTurn } from './guidance';
 import { describeProgress } from './manualGuidance';
-import { findIndexFrom } from './routeOrder';
-import type { RouteItem } from './routeOrder';
 import { getBearingAt } from './tracking/routeIndex';
 import type { WalkTrail } from './walkTrail';
 

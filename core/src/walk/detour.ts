@@ -1,7 +1,6 @@
-import { getPointAt } from '../geo/measuredLine';
-import { measureBearing, measureTurnAngle } from '../geo/plane';
+import { getPositionAt, measureBearingBetween } from '../geo/measuredLine';
+import { measureTurnAngle } from '../geo/plane';
 import { measureDistanceM, toLngLat } from '../geo/projection';
-import type { LngLat } from '../model/geometry';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
 import { findPasses, indexLine } from './tracking/routeIndex';
@@ -29,10 +28,6 @@ export interface Detour extends DetourPath {
   spokenToM: number;
   /** How far the family has yet to walk to reach the detour's first street. */
   approachM: number;
-}
-
-function getPositionAt(line: IndexedLine, distanceM: number): LngLat {
-  return line.projection.unproject(getPointAt(line, distanceM));
 }
 
 function createDetour(path: DetourPath, fix: Fix, endRouteM: number): Detour {
@@ -97,6 +92,6 @@ export function isAlongRoute(trail: WalkTrail, detour: Detour, routeProgressM: n
 /** Whether a family heading `headingDeg` must turn round to begin the detour. */
 export function startsBehind({ line }: Detour, headingDeg: number | null): boolean {
   if (headingDeg === null || line.lengthM < FIRST_STRETCH_M) return false;
-  const bearingDeg = measureBearing(line.points[0], getPointAt(line, FIRST_STRETCH_M));
+  const bearingDeg = measureBearingBetween(line, 0, FIRST_STRETCH_M);
   return Math.abs(measureTurnAngle(headingDeg, bearingDeg)) > TURN_ROUND_ANGLE_DEG;
 }

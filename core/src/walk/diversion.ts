@@ -1,8 +1,8 @@
 import { measurePointDistance } from '../geo/plane';
+import { findIndexFrom } from '../geo/routeOrder';
 import { getRouteProgressM } from './engineState';
 import type { Diversion, EngineState, Transition } from './engineState';
 import type { Fix } from './fix';
-import { findIndexFrom } from './routeOrder';
 import { findStopAhead } from './stopOrder';
 import type { TrailStop } from './walkTrail';
 

@@ -1,3 +1,4 @@
+import { sortByRoute } from '../geo/routeOrder';
 import type { PackGuideLine, TrailPack } from '../model/pack';
 import type { Walk, WalkProgress } from '../model/walk';
 import type { Guidance } from './guidance';
@@ -61,13 +62,12 @@ export function listNextLegLines(
   const startStop = findPreviousStop(pack.stops, endStop);
   const startM = startStop?.atRouteM ?? 0;
 
-  return pack.guideLines
-    .filter(line => {
-      if (line.guide !== walk.guide) return false;
-      if (line.triggerType === 'approachStop') return line.stopId === endStop.id;
-      if (line.triggerType !== 'turn') return false;
-      if (line.stopId !== null) return line.stopId === startStop?.id;
-      return line.atRouteM >= startM && line.atRouteM < endStop.atRouteM;
-    })
-    .sort((first, second) => first.atRouteM - second.atRouteM);
+  const legLines = pack.guideLines.filter(line => {
+    if (line.guide !== walk.guide) return false;
+    if (line.triggerType === 'approachStop') return line.stopId === endStop.id;
+    if (line.triggerType !== 'turn') return false;
+    if (line.stopId !== null) return line.stopId === startStop?.id;
+    return line.atRouteM >= startM && line.atRouteM < endStop.atRouteM;
+  });
+  return sortByRoute(legLines);
 }

@@ -1,10 +1,10 @@
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
+import { findNearest, listBetween } from '../geo/routeOrder';
 import { isFollowingRoute, isSpoken, sayStockLine } from './engineState';
 import type { Stand, Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
-import { findNearest, listBetween } from './routeOrder';
 import type { RouteEstimate } from './tracking/hypothesis';
 import type { WalkTrail } from './walkTrail';
 

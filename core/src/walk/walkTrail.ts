@@ -1,11 +1,11 @@
 import { computeBounds } from '../geo/bounds';
 import { toLngLat } from '../geo/projection';
 import type { Point } from '../geo/projection';
+import { sortByRoute } from '../geo/routeOrder';
 import type { Bounds, LineString, LngLat } from '../model/geometry';
 import type { GuideLine, TriggerType, TurnDirection } from '../model/guide';
 import type { BusyZone } from '../model/route';
 import type { BusyStretch } from '../routing/busyStretches';
-import { sortByRoute } from './routeOrder';
 import { sortByOrder } from './stopOrder';
 import type { WalkStop } from './stopOrder';
 import { createRouteGrid } from './tracking/routeGrid';

@@ -1,4 +1,4 @@
-import { getPointAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
+import { getPositionAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { measureDistanceM } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { PlannedRoute } from '@glimmerlane/core/routing/plannedRoute';
@@ -49,7 +49,7 @@ function assertForAnyRoute(check: (route: PlannedRoute, isOnMainRoad: MainRoadPr
 
 function createPositionLookup(route: PlannedRoute) {
   const line = measureLine(route.coordinates);
-  return (atRouteM: number) => line.projection.unproject(getPointAt(line, atRouteM));
+  return (atRouteM: number) => getPositionAt(line, atRouteM);
 }
 
 test('stops are in order, from the start of the route to its end', () => {

@@ -4,14 +4,15 @@ import { advanceWalk } from '@glimmerlane/core/walk/engine';
 import { createEngineState } from '@glimmerlane/core/walk/engineState';
 import { NO_PROGRESS } from '@glimmerlane/core/walk/walkRecord';
 import { prepareWalkTrail } from '@glimmerlane/core/walk/walkTrail';
+import { parsePoints } from '@glimmerlane/dev/village/map/curves';
 import { sampleProjection } from '../../support/samplePack';
-import { parsePath, samplePath } from '../../support/samplePaths';
+import { samplePath } from '../../support/samplePaths';
 import { createTrailAlong } from '../../support/sampleTrails';
 
 const START_TIME_MS = Date.UTC(2026, 11, 12, 17);
 
 export function createTrail(path: string, stopDistancesM: number[], overrides = {}) {
-  const coordinates = parsePath(path).map(sampleProjection.unproject);
+  const coordinates = parsePoints(path).map(sampleProjection.unproject);
   return { ...createTrailAlong(coordinates, stopDistancesM), ...overrides };
 }
 

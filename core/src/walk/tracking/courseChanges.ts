@@ -1,6 +1,6 @@
 import { measureTurnAngle } from '../../geo/plane';
+import { listBetween } from '../../geo/routeOrder';
 import type { Fix } from '../fix';
-import { listBetween } from '../routeOrder';
 import { placeHypothesis } from './hypothesis';
 import type { Hypothesis } from './hypothesis';
 import { getBearingAt } from './routeIndex';

@@ -1,8 +1,7 @@
 import { getPointAt } from '../../geo/measuredLine';
 import type { MeasuredLine } from '../../geo/measuredLine';
 import type { Point } from '../../geo/projection';
-import { listBetween } from '../routeOrder';
-import type { RouteItem } from '../routeOrder';
+import { listBetween, type RouteItem } from '../../geo/routeOrder';
 
 /** How strongly a stop draws a family to a halt, and how far from it they tend to stand. */
 const STOP_HAZARD = 2;

@@ -1,12 +1,7 @@
 import Flatbush from 'flatbush';
-import { getPointAt, measureLine } from '../../geo/measuredLine';
+import { measureBearingBetween, measureLine } from '../../geo/measuredLine';
 import type { MeasuredLine } from '../../geo/measuredLine';
-import {
-  findNearestFraction,
-  interpolatePoint,
-  measureBearing,
-  measurePointDistance,
-} from '../../geo/plane';
+import { findNearestFraction, interpolatePoint, measurePointDistance } from '../../geo/plane';
 import type { Point } from '../../geo/projection';
 import type { LngLat } from '../../model/geometry';
 
@@ -71,8 +66,5 @@ export function findPasses(line: IndexedLine, point: Point, radiusM: number): Ro
 }
 
 export function getBearingAt(line: MeasuredLine, distanceM: number): number {
-  return measureBearing(
-    getPointAt(line, distanceM - BEARING_REACH_M),
-    getPointAt(line, distanceM + BEARING_REACH_M),
-  );
+  return measureBearingBetween(line, distanceM - BEARING_REACH_M, distanceM + BEARING_REACH_M);
 }

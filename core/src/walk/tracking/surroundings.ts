@@ -1,5 +1,5 @@
 import type { MeasuredLine } from '../../geo/measuredLine';
-import type { RouteItem } from '../routeOrder';
+import type { RouteItem } from '../../geo/routeOrder';
 import type { RouteCell } from './routeGrid';
 import type { RoutePass } from './routeIndex';
 
