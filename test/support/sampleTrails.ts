@@ -9,8 +9,8 @@ import { toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { LngLat } from '@glimmerlane/core/model/geometry';
 import type { TrailDescription, WalkLine } from '@glimmerlane/core/walk/walkTrail';
+import { createRandomSource } from './randomSource';
 import { sampleProjection } from './samplePack';
-import { createRandomSource } from './simulatedWalk';
 
 const CORNER_REACH_M = 10;
 const MIN_CORNER_DEG = 50;

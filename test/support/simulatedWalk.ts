@@ -6,7 +6,7 @@ import type { Point } from '@glimmerlane/core/geo/projection';
 import type { PositionReading } from '@glimmerlane/core/model/position';
 import { findPasses, indexLine } from '@glimmerlane/core/walk/tracking/routeIndex';
 import type { TrailDescription } from '@glimmerlane/core/walk/walkTrail';
-import { randomLcg, randomNormal } from 'd3-random';
+import { createRandomSource, type RandomRange } from './randomSource';
 
 const START_TIME_MS = Date.UTC(2026, 11, 12, 17);
 const DRIFT_CORRELATION_S = 45;
@@ -65,20 +65,6 @@ export interface SimulatedWalk {
   fixes: PositionReading[];
   /** One for each fix. */
   truePositions: TruePosition[];
-}
-
-type RandomRange = (min: number, max: number) => number;
-
-export function createRandomSource(seed: number): {
-  pickBetween: RandomRange;
-  pickNormal(): number;
-} {
-  // The multiplier spreads consecutive seeds, whose first numbers would otherwise be alike.
-  const pickUniform = randomLcg(Math.imul(seed, 2654435761) >>> 0);
-  return {
-    pickBetween: (min, max) => min + (max - min) * pickUniform(),
-    pickNormal: randomNormal.source(pickUniform)(),
-  };
 }
 
 /** The pavement rounds each corner, and so cuts it on the inside. */

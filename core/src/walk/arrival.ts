@@ -1,7 +1,7 @@
 import { measurePointDistance } from '../geo/plane';
-import { sayLine } from './engineState';
 import type { Transition } from './engineState';
 import type { Fix } from './fix';
+import { sayLine } from './speechEffects';
 
 const MAX_ARRIVAL_ACCURACY_M = 40;
 

@@ -4,15 +4,10 @@ import { toLngLat } from '../geo/projection';
 import { findNearest } from '../geo/routeOrder';
 import { ZONE_RADIUS_M } from '../routing/busyStretches';
 import type { Detour } from './detour';
-import {
-  getRouteProgressM,
-  isFollowingRoute,
-  isSpoken,
-  sayLine,
-  sayStockLine,
-} from './engineState';
+import { getRouteProgressM, isFollowingRoute } from './engineState';
 import type { Transition } from './engineState';
 import type { Fix } from './fix';
+import { isSpoken, sayLine, sayStockLine } from './speechEffects';
 
 const REMINDER_INTERVAL_MS = 120_000;
 /** A zone's own line lies within this distance along the route of where the zone is entered. */

@@ -16,10 +16,11 @@ import {
   getStopAhead,
   isLeadingToStop,
 } from './diversion';
-import { getRouteProgressM, sayStockLine } from './engineState';
+import { getRouteProgressM } from './engineState';
 import type { Diversion, Transition } from './engineState';
 import type { Fix } from './fix';
 import { dropTurnsAt, listDue } from './guideLines';
+import { sayStockLine } from './speechEffects';
 
 /** Within this distance of the end of a detour or of the route, the family has reached it. */
 const END_REACH_M = 10;

@@ -2,10 +2,11 @@ import { ANNOUNCEMENT_DISTANCE_M } from '../directions/manoeuvre';
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
 import { listBetween, sortByRoute, type RouteItem } from '../geo/routeOrder';
-import { isFollowingRoute, isSpoken, markSpoken, sayLine, sayStockLine } from './engineState';
+import { isFollowingRoute } from './engineState';
 import type { EngineState, Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
+import { isSpoken, markSpoken, sayLine, sayStockLine } from './speechEffects';
 import type { WalkLine, WalkTrail } from './walkTrail';
 
 /** A line further behind than this is dropped. */

@@ -1,9 +1,10 @@
 import { measurePointDistance } from '../geo/plane';
 import { beginDiversion, leadToStopBehind } from './diversion';
-import { getRouteProgressM, sayStockLine } from './engineState';
+import { getRouteProgressM } from './engineState';
 import type { Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
+import { sayStockLine } from './speechEffects';
 import { findPasses } from './tracking/routeIndex';
 import { startTracker, updateTracker } from './tracking/tracker';
 import type { RouteEstimate } from './tracking/hypothesis';

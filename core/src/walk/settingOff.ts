@@ -1,10 +1,11 @@
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
 import { findNearest, listBetween } from '../geo/routeOrder';
-import { isFollowingRoute, isSpoken, sayStockLine } from './engineState';
+import { isFollowingRoute } from './engineState';
 import type { Stand, Transition } from './engineState';
 import { getToleranceM } from './fix';
 import type { Fix, Tolerance } from './fix';
+import { isSpoken, sayStockLine } from './speechEffects';
 import type { RouteEstimate } from './tracking/hypothesis';
 import type { WalkTrail } from './walkTrail';
 

@@ -1,8 +1,8 @@
 import type { PositionReading } from '../model/position';
-import { sayStockLine } from './engineState';
 import type { EngineState, Transition } from './engineState';
 import { createFix } from './fix';
 import type { Fix } from './fix';
+import { sayStockLine } from './speechEffects';
 
 /** Without a ceiling, two readings of 1,400 m accuracy would tick every stop of a trail. */
 const MAX_FIX_ACCURACY_M = 75;

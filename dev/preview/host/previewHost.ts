@@ -1,6 +1,6 @@
 import { build, createServer, preview } from 'vite';
 import type { CommonServerOptions, Connect, Plugin } from 'vite';
-import { AIRPLANE_COOKIE, API_PROXY_PATH } from '../simulator/airplaneCookie';
+import { AIRPLANE_COOKIE, API_PROXY_PATH } from '../simulator/apiProxy';
 import { createViteConfig } from './viteConfig';
 
 export interface PreviewHost {

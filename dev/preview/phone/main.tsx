@@ -2,7 +2,7 @@ import { App } from '@glimmerlane/mobile/src/App';
 import { createRuntime } from '@glimmerlane/mobile/src/state/runtime';
 import type { Runtime } from '@glimmerlane/mobile/src/state/runtime';
 import { createRoot } from 'react-dom/client';
-import { API_PROXY_PATH } from '../simulator/airplaneCookie';
+import { API_PROXY_PATH } from '../simulator/apiProxy';
 import { PHONE_READY_MESSAGE } from '../simulator/phoneReadyMessage';
 import { simulator } from '../simulator/simulator';
 import type { Simulator } from '../simulator/simulator';

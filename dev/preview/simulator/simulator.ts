@@ -5,7 +5,7 @@ import type { VibrationKind } from '@glimmerlane/mobile/src/device/vibration/Vib
 import mitt from 'mitt';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { AIRPLANE_COOKIE } from './airplaneCookie';
+import { AIRPLANE_COOKIE } from './apiProxy';
 
 /** The simulated phone's surroundings. They outlast a restart of the app. */
 export interface Conditions {

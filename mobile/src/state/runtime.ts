@@ -12,7 +12,7 @@ import { waitForStorage } from './device/waitForStorage';
 import { listDraftOutboxItems } from './drafts/draftOutbox';
 import { startDrafts } from './drafts/startDrafts';
 import { startExplore } from './explore/startExplore';
-import { listFavouriteOutboxItems } from './favourites/favouriteThunks';
+import { listFavouriteOutboxItems } from './favourites/favouriteOutbox';
 import { startFavourites } from './favourites/startFavourites';
 import { startOutbox } from './outbox/outbox';
 import { startPacks } from './packs/startPacks';

@@ -1,8 +1,6 @@
+import { listFavouriteOutboxItems } from '@glimmerlane/mobile/src/state/favourites/favouriteOutbox';
 import { selectFavouriteGroups } from '@glimmerlane/mobile/src/state/favourites/favouritesSlice';
-import {
-  listFavouriteOutboxItems,
-  toggleFavourite,
-} from '@glimmerlane/mobile/src/state/favourites/favouriteThunks';
+import { toggleFavourite } from '@glimmerlane/mobile/src/state/favourites/favouriteThunks';
 import { selectHasSessionExpired } from '@glimmerlane/mobile/src/state/session/sessionSlice';
 import { beginSession, endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
 import { waitFor } from '@testing-library/react-native';
