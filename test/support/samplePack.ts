@@ -3,10 +3,10 @@ import { computeBounds, expandBounds, getBoundsCentre } from '@glimmerlane/core/
 import { getPositionAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { createProjection, toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
-import type { Guide } from '@glimmerlane/core/model/guide';
 import { GUIDES, STOCK_LINE_KEYS } from '@glimmerlane/core/model/guide';
-import type { PackFile } from '@glimmerlane/core/model/pack';
+import type { Guide } from '@glimmerlane/core/model/guide';
 import { PACK_FORMAT_VERSION, PACK_PATHS, trailPackSchema } from '@glimmerlane/core/model/pack';
+import type { PackFile } from '@glimmerlane/core/model/pack';
 
 export const SAMPLE_TRAIL_ID = 'H011Y234';
 export const sampleProjection = createProjection([-3, 51.5]);

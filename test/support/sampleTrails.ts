@@ -12,7 +12,7 @@ import type { TrailDescription, WalkLine } from '@glimmerlane/core/walk/walkTrai
 import { createRandomSource } from './randomSource';
 import { sampleProjection } from './samplePack';
 
-const CORNER_REACH_M = 10;
+const CORNER_WINDOW_M = 10;
 const MIN_CORNER_DEG = 50;
 const MIN_U_TURN_DEG = 160;
 const MIN_CORNER_SPACING_M = 20;
@@ -21,8 +21,8 @@ function listCornerLines(route: MeasuredLine): WalkLine[] {
   const lines: WalkLine[] = [];
   route.distancesM.slice(1, -1).forEach(atRouteM => {
     const angleDeg = measureTurnAngle(
-      measureBearingBetween(route, atRouteM - CORNER_REACH_M, atRouteM),
-      measureBearingBetween(route, atRouteM, atRouteM + CORNER_REACH_M),
+      measureBearingBetween(route, atRouteM - CORNER_WINDOW_M, atRouteM),
+      measureBearingBetween(route, atRouteM, atRouteM + CORNER_WINDOW_M),
     );
     const spacingM = atRouteM - (lines.at(-1)?.atRouteM ?? 0);
     if (Math.abs(angleDeg) < MIN_CORNER_DEG || spacingM < MIN_CORNER_SPACING_M) return;

@@ -6,14 +6,15 @@ import type { Point } from '@glimmerlane/core/geo/projection';
 import type { PositionReading } from '@glimmerlane/core/model/position';
 import { findPasses, indexLine } from '@glimmerlane/core/walk/tracking/routeIndex';
 import type { TrailDescription } from '@glimmerlane/core/walk/walkTrail';
-import { createRandomSource, type RandomRange } from './randomSource';
+import { createRandomSource } from './randomSource';
+import type { RandomRange } from './randomSource';
 
 const START_TIME_MS = Date.UTC(2026, 11, 12, 17);
 const DRIFT_CORRELATION_S = 45;
 const OUTLIER_PROBABILITY = 0.003;
 const OUTLIER_SIGMA_M = 12;
 const CHANCE_HALT_PROBABILITY = 0.002;
-const PAVEMENT_REACH_M = 8;
+const PAVEMENT_WINDOW_M = 8;
 const STRAY_DISTANCE_M = 75;
 
 export interface WalkConditions {
@@ -24,8 +25,8 @@ export interface WalkConditions {
   /** To the left of the route. */
   pavementOffsetM: number;
   standProbability: number;
-  /** The share of the route that the family skips before joining it. */
-  joinShare: number;
+  /** The fraction of the route that the family skips before joining it. */
+  joinFraction: number;
   /** A stretch with no fixes. */
   gapLengthM: number;
   hasWrongTurn: boolean;
@@ -37,7 +38,7 @@ const TYPICAL_CONDITIONS: WalkConditions = {
   fixIntervalS: 1,
   pavementOffsetM: 0,
   standProbability: 0.8,
-  joinShare: 0,
+  joinFraction: 0,
   gapLengthM: 0,
   hasWrongTurn: false,
 };
@@ -46,7 +47,7 @@ export const WALK_SCENARIOS = {
   typical: {},
   'poor signal': { driftSigmaM: 8 },
   '300 m with no fixes': { gapLengthM: 300 },
-  'joining late': { joinShare: 0.4 },
+  'joining late': { joinFraction: 0.4 },
   'a wrong turn': { hasWrongTurn: true },
   'the far pavement': { pavementOffsetM: 9 },
   'jittery fixes': { driftSigmaM: 2, jitterSigmaM: 4 },
@@ -70,9 +71,9 @@ export interface SimulatedWalk {
 /** The pavement rounds each corner, and so cuts it on the inside. */
 function getPavementPoint(route: MeasuredLine, atRouteM: number, offsetM: number): Point {
   const [x, y] = getPointAt(route, atRouteM);
-  const before = getPointAt(route, atRouteM - PAVEMENT_REACH_M);
-  const after = getPointAt(route, atRouteM + PAVEMENT_REACH_M);
-  const scale = offsetM / (2 * PAVEMENT_REACH_M);
+  const before = getPointAt(route, atRouteM - PAVEMENT_WINDOW_M);
+  const after = getPointAt(route, atRouteM + PAVEMENT_WINDOW_M);
+  const scale = offsetM / (2 * PAVEMENT_WINDOW_M);
   return [x - scale * (after[1] - before[1]), y + scale * (after[0] - before[0])];
 }
 
@@ -107,7 +108,7 @@ function listTruePositions(
   pickBetween: RandomRange,
 ): TruePosition[] {
   const paceMps = pickBetween(0.5, 1.8);
-  let atRouteM = conditions.joinShare * route.lengthM;
+  let atRouteM = conditions.joinFraction * route.lengthM;
   let strayFromM = conditions.hasWrongTurn ? pickBetween(0.2, 0.6) * route.lengthM : Infinity;
   const standsM = trail.stops
     .filter(stop => stop.atRouteM >= atRouteM && pickBetween(0, 1) < conditions.standProbability)

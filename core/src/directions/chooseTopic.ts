@@ -24,8 +24,8 @@ export function chooseTopic(cue: Cue, busyZones: BusyZone[]): Topic {
   switch (cue.type) {
     case 'instruction':
       return chooseInstructionTopic(cue, busyZones);
-    case 'comfort':
-      return isNearTraffic(cue.atRouteM, busyZones) ? 'nearTraffic' : 'comfort';
+    case 'confirmation':
+      return isNearTraffic(cue.atRouteM, busyZones) ? 'nearTraffic' : 'confirmation';
     case 'stop':
       return cue.stop.isPhotoPoint ? 'photoStop' : 'stop';
     case 'busyRoad':

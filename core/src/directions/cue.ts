@@ -44,8 +44,8 @@ export interface StopCue extends BaseCue {
   isFollowOn: boolean;
 }
 
-export interface ComfortCue extends BaseCue {
-  type: 'comfort';
+export interface ConfirmationCue extends BaseCue {
+  type: 'confirmation';
   way: WayDescription;
 }
 
@@ -60,7 +60,7 @@ interface FinishCue extends BaseCue {
 }
 
 /** Something to say at a point of the route, before a guide puts it into words. */
-export type Cue = InstructionCue | StopCue | ComfortCue | BusyRoadCue | FinishCue;
+export type Cue = InstructionCue | StopCue | ConfirmationCue | BusyRoadCue | FinishCue;
 
 /** Whether a line at `atRouteM` fires before the walker has taken `step`. */
 export function firesBeforeStep(atRouteM: number, step: Step | undefined): boolean {

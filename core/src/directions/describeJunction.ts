@@ -2,11 +2,11 @@ import { findCrossedRoad } from './describeCrossings';
 import type { Intersection } from './findIntersections';
 import {
   classifyExit,
+  createJunctionView,
   findCompetingAngles,
   isOnSameRoad,
   isStraightestWay,
   isTJunction,
-  viewJunction,
 } from './junctionView';
 import type { JunctionView } from './junctionView';
 import { MIN_TURN_DEG } from './manoeuvre';
@@ -74,7 +74,7 @@ function decideStraightOn(view: JunctionView): Decision | null {
 export function describeJunction(intersection: Intersection): Manoeuvre | null {
   const { startM, approachBearing, approachWay, exitWay } = intersection;
   if (approachWay.isRoundabout && exitWay.isRoundabout) return null;
-  const view = viewJunction(intersection);
+  const view = createJunctionView(intersection);
   const decision =
     Math.abs(view.exitAngle) >= MIN_TURN_DEG ? decideTurn(view) : decideStraightOn(view);
   if (!decision) return null;

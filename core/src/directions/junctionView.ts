@@ -24,7 +24,7 @@ const MIN_T_JUNCTION_DEG = 55;
 const MAX_RELATIVE_SLIGHT_DEG = 75;
 const MIN_RELATIVE_SHARP_DEG = 105;
 
-export function viewJunction(intersection: Intersection): JunctionView {
+export function createJunctionView(intersection: Intersection): JunctionView {
   const { nodes, approachBearing, exitBearing, exitWay } = intersection;
   const getAngle = ({ bearing }: JunctionBranch): number =>
     measureTurnAngle(approachBearing, bearing);

@@ -6,13 +6,13 @@ import { getWayAfter, toCourseDistance } from './course';
 import type { Course } from './course';
 import { createCourse } from './createCourse';
 import { firesBeforeStep, MIN_LINE_SPACING_M } from './cue';
-import type { ComfortCue, Cue, InstructionCue } from './cue';
+import type { ConfirmationCue, Cue, InstructionCue } from './cue';
 import { findManoeuvres } from './findManoeuvres';
 import { findStopBetween, joinSteps } from './joinSteps';
 import { describeDeparture } from './locateDisplay';
 import { ANNOUNCEMENT_DISTANCE_M } from './manoeuvre';
 import { planStops } from './planStops';
-import { getCompassPoint } from './wordStep';
+import { getCompassPoint } from './verbalizeStep';
 
 const MAX_SILENT_DISTANCE_M = 180;
 /** Keeps OpenStreetMap's seven-decimal coordinates away from a rounding boundary. */
@@ -56,7 +56,7 @@ function planInstructions(route: PlannedRoute, course: Course): InstructionCue[]
 }
 
 /** Divides each long gap between `cues` into equal parts. */
-function planComfort(course: Course, cues: Cue[]): ComfortCue[] {
+function planConfirmations(course: Course, cues: Cue[]): ConfirmationCue[] {
   const distancesM = cues.map(cue => cue.atRouteM).sort((first, second) => first - second);
   return distancesM.slice(1).flatMap((endM, gapIndex) => {
     const startM = distancesM[gapIndex];
@@ -64,7 +64,12 @@ function planComfort(course: Course, cues: Cue[]): ComfortCue[] {
     return Array.from({ length: partCount - 1 }, (_, index) => {
       const atRouteM = startM + ((index + 1) * (endM - startM)) / partCount;
       const way = getWayAfter(course, toCourseDistance(course, atRouteM));
-      return { type: 'comfort', key: `comfort:${formatPosition(course, atRouteM)}`, atRouteM, way };
+      return {
+        type: 'confirmation',
+        key: `confirmation:${formatPosition(course, atRouteM)}`,
+        atRouteM,
+        way,
+      };
     });
   });
 }
@@ -82,5 +87,5 @@ export function planCues(route: PlannedRoute, stops: Stop[]): Cue[] {
   }));
   const hasMagicWord = stops.some(stop => stop.letterIndex !== null);
   const finish: Cue = { type: 'finish', key: 'finish', atRouteM: route.lengthM, hasMagicWord };
-  return sortByRoute([...busyRoads, ...guidance, ...planComfort(course, guidance), finish]);
+  return sortByRoute([...busyRoads, ...guidance, ...planConfirmations(course, guidance), finish]);
 }

@@ -7,24 +7,32 @@ import type { Cue } from './cue';
 import { PHRASEBOOKS } from './phrasebooks/phrasebooks';
 import { createPhrasePicker } from './phrasePicker';
 import { planCues } from './planCues';
-import { wordComfort, wordInstruction } from './wordInstruction';
-import { wordStop } from './wordStop';
+import { verbalizeConfirmation, verbalizeInstruction } from './verbalizeInstruction';
+import { verbalizeStop } from './verbalizeStop';
 
 type LineContent = Pick<GuideLine, 'triggerType' | 'text'> & Partial<GuideLine>;
 
-function wordCue(cue: Cue, pickPhrase: (clauses?: string[]) => string): LineContent {
+function verbalizeCue(cue: Cue, pickPhrase: (clauses?: string[]) => string): LineContent {
   switch (cue.type) {
     case 'instruction':
       return {
         triggerType: 'turn',
-        text: pickPhrase(wordInstruction(cue)),
+        text: pickPhrase(verbalizeInstruction(cue)),
         direction: cue.steps[0].direction,
         stopId: cue.stopId,
       };
-    case 'comfort':
-      return { triggerType: 'turn', text: pickPhrase(wordComfort(cue)), direction: 'straight' };
+    case 'confirmation':
+      return {
+        triggerType: 'turn',
+        text: pickPhrase(verbalizeConfirmation(cue)),
+        direction: 'straight',
+      };
     case 'stop':
-      return { triggerType: 'approachStop', text: pickPhrase(wordStop(cue)), stopId: cue.stop.id };
+      return {
+        triggerType: 'approachStop',
+        text: pickPhrase(verbalizeStop(cue)),
+        stopId: cue.stop.id,
+      };
     case 'busyRoad':
     case 'finish':
       return { triggerType: cue.type, text: pickPhrase() };
@@ -53,7 +61,7 @@ export function writeGuideLines(route: PlannedRoute, stops: Stop[]): GuideLine[]
       atRouteM: Math.min(cue.atRouteM, route.lengthM),
       direction: null,
       stopId: null,
-      ...wordCue(cue, clauses => pickPhrase(chooseTopic(cue, route.busyZones), clauses)),
+      ...verbalizeCue(cue, clauses => pickPhrase(chooseTopic(cue, route.busyZones), clauses)),
     }));
   });
 }

@@ -13,10 +13,13 @@ type LetterProblem = Extract<PublishProblem, { code: `letter${string}` }>;
 export type EditorProblem =
   FieldProblem | Exclude<PublishProblem, LetterProblem> | { code: 'lettersIncomplete' };
 
-export type RouteStatus = 'missing' | 'stale' | 'current';
+export type DraftRouteStatus = 'missing' | 'stale' | 'current';
 
 /** Takes account of edits that the server has not received yet. */
-export function getRouteStatus(content: DraftContent, serverDraft: TrailDraft | null): RouteStatus {
+export function getRouteStatus(
+  content: DraftContent,
+  serverDraft: TrailDraft | null,
+): DraftRouteStatus {
   if (!serverDraft?.routeGeometry) return 'missing';
   const isStale = serverDraft.isRouteStale || isRouteStale(serverDraft.stops, content.stops);
   return isStale ? 'stale' : 'current';

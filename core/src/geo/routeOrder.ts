@@ -20,7 +20,7 @@ export function findIndexFrom(sortedItems: RouteItem[], startM: number): number 
 }
 
 /** Both ends are inclusive. */
-export function listBetween<Item extends RouteItem>(
+export function listItemsBetween<Item extends RouteItem>(
   sortedItems: Item[],
   startM: number,
   endM: number,
@@ -31,12 +31,12 @@ export function listBetween<Item extends RouteItem>(
   return sortedItems.slice(startIndex, endIndex);
 }
 
-export function findNearest<Item extends RouteItem>(
+export function findNearestItem<Item extends RouteItem>(
   sortedItems: Item[],
   centreM: number,
-  reachM: number,
+  rangeM: number,
 ): Item | undefined {
-  return listBetween(sortedItems, centreM - reachM, centreM + reachM)
+  return listItemsBetween(sortedItems, centreM - rangeM, centreM + rangeM)
     .sort(
       (first, second) => Math.abs(first.atRouteM - centreM) - Math.abs(second.atRouteM - centreM),
     )

@@ -15,7 +15,7 @@ const SAMPLE_SPACING_M = 4;
 /** Fractions of a segment. */
 export type SegmentRange = [start: number, end: number];
 
-function isRoadside(point: Point, road: StreetSegment): boolean {
+function isBesideRoad(point: Point, road: StreetSegment): boolean {
   return measureDistanceToSegment(point, road) <= ROADSIDE_DISTANCE_M;
 }
 
@@ -37,7 +37,7 @@ export function findBusyRanges(graph: StreetGraph, segment: StreetSegment): Segm
   const sampleCount = Math.ceil(segment.lengthM / SAMPLE_SPACING_M);
   for (let index = 0; index < sampleCount; index++) {
     const point = getSegmentPoint(segment, (index + 0.5) / sampleCount);
-    if (roads.some(road => isRoadside(point, road))) {
+    if (roads.some(road => isBesideRoad(point, road))) {
       ranges.push([index / sampleCount, (index + 1) / sampleCount]);
     }
   }
@@ -51,7 +51,7 @@ export function findAdjacentStreetName(graph: StreetGraph, segment: StreetSegmen
     .flatMap(index => index.search(midpoint, ROADSIDE_DISTANCE_M))
     .filter(street => street.way.name !== null)
     .filter(street => street.way.kind === 'street' || isMainRoad(street))
-    .filter(street => areParallel(segment, street) && isRoadside(midpoint, street))
+    .filter(street => areParallel(segment, street) && isBesideRoad(midpoint, street))
     .sort(
       (first, second) =>
         measureDistanceToSegment(midpoint, first) - measureDistanceToSegment(midpoint, second),

@@ -42,8 +42,8 @@ export function followWay(
     node = nextNode;
     segment = node.segments[0] === segment ? node.segments[1] : node.segments[0];
   }
-  const share = Math.min(1, remainingM / segment.lengthM);
-  return { segment, fraction: segment.start === node ? share : 1 - share };
+  const fractionFromNode = Math.min(1, remainingM / segment.lengthM);
+  return { segment, fraction: segment.start === node ? fractionFromNode : 1 - fractionFromNode };
 }
 
 export function measureDistanceToSegment(point: Point, segment: StreetSegment): number {

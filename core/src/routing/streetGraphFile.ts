@@ -9,7 +9,7 @@ import type { EncodedWay } from './wayEncoding';
 
 const FORMAT_VERSION = 1;
 
-// A pack's hashes already vouch for the content, and checking every number is slow on a phone.
+// A pack's hashes already verify the content, and checking every number is slow on a phone.
 const fileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   boxes: z.array(boundsSchema).min(1),

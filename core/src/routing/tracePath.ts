@@ -1,7 +1,8 @@
 import { measureLine } from '../geo/measuredLine';
 import type { MeasuredLine } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
-import { roundPosition, type Point } from '../geo/projection';
+import { roundPosition } from '../geo/projection';
+import type { Point } from '../geo/projection';
 import type { LngLat } from '../model/geometry';
 import type { PathStep } from './pathSearch';
 import { getSegmentPoint } from './segmentGeometry';

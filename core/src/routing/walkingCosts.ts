@@ -14,7 +14,7 @@ const KIND_FACTORS: Record<WayKind, number> = {
   service: 1.2,
   mainRoad: 3,
   steps: 5,
-  // Most driveways are private but untagged. This keeps them dearer than any main road.
+  // Most driveways are private but untagged. This makes them cost more than any main road.
   driveway: 60,
 };
 const BESIDE_MAIN_ROAD_PENALTY = 20;
@@ -43,7 +43,7 @@ function getLightingPenalty(way: WayAttributes): number {
 
 export function computeSegmentCost(graph: StreetGraph, segment: StreetSegment): number {
   const { way } = segment;
-  const busyShare = findBusyRanges(graph, segment).reduce(
+  const busyFraction = findBusyRanges(graph, segment).reduce(
     (total, [start, end]) => total + end - start,
     0,
   );
@@ -52,7 +52,7 @@ export function computeSegmentCost(graph: StreetGraph, segment: StreetSegment): 
     getTrafficPenalty(way) +
     getLightingPenalty(way) +
     (way.isUnpaved ? UNPAVED_PENALTY : 0) +
-    busyShare * BESIDE_MAIN_ROAD_PENALTY;
+    busyFraction * BESIDE_MAIN_ROAD_PENALTY;
   return segment.lengthM * factor;
 }
 

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { isInsideBounds } from '../geo/bounds';
 import { toLngLat } from '../geo/projection';
-import { findNearest } from '../geo/routeOrder';
+import { findNearestItem } from '../geo/routeOrder';
 import { ZONE_RADIUS_M } from '../routing/busyStretches';
 import type { Detour } from './detour';
 import { getRouteProgressM, isFollowingRoute } from './engineState';
@@ -11,7 +11,7 @@ import { isSpoken, sayLine, sayStockLine } from './speechEffects';
 
 const REMINDER_INTERVAL_MS = 120_000;
 /** A zone's own line lies within this distance along the route of where the zone is entered. */
-const LINE_REACH_M = 60;
+const LINE_RANGE_M = 60;
 const DETOUR_ZONE_ID = 'detour';
 
 /** The published zones cover only the route, and a detour can meet other main roads. */
@@ -42,7 +42,7 @@ export function remindAtBusyRoads(transition: Transition, fix: Fix): void {
   state.progress = { ...state.progress, lastReminderAtMs: fix.timeMs };
   effects.push({ type: 'busyRoad' });
 
-  const line = findNearest(trail.lines.busyRoad, getRouteProgressM(state), LINE_REACH_M);
+  const line = findNearestItem(trail.lines.busyRoad, getRouteProgressM(state), LINE_RANGE_M);
   if (line && state.tracker && isFollowingRoute(state) && !isSpoken(state, line)) {
     sayLine(transition, line);
   } else {

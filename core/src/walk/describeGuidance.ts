@@ -1,5 +1,6 @@
 import { measureBearing, measurePointDistance } from '../geo/plane';
-import { findIndexFrom, type RouteItem } from '../geo/routeOrder';
+import { findIndexFrom } from '../geo/routeOrder';
+import type { RouteItem } from '../geo/routeOrder';
 import type { TurnDirection } from '../model/guide';
 import { getRemainingM } from './detour';
 import { isLeadingToStop } from './diversion';

@@ -10,7 +10,7 @@ import type { DetourPath, WalkTrail } from './walkTrail';
 const OFF_DETOUR: Tolerance = { baseM: 15, sigmaCount: 2.5 };
 /** The route is offered as rejoining points this far apart, up to this far ahead. */
 const REJOIN_SPACING_M = 20;
-const REJOIN_REACH_M = 400;
+const REJOIN_RANGE_M = 400;
 /** A detour continues this far along the route, so that it includes the turn on to the route. */
 const REJOIN_OVERLAP_M = 30;
 const LOOK_AHEAD_M = 20;
@@ -53,7 +53,7 @@ export function planDetourToLeg(
   startM: number,
   endM: number,
 ): Detour | null {
-  const count = Math.floor(Math.min(endM - startM, REJOIN_REACH_M) / REJOIN_SPACING_M) + 1;
+  const count = Math.floor(Math.min(endM - startM, REJOIN_RANGE_M) / REJOIN_SPACING_M) + 1;
   const targets = Array.from({ length: count }, (_, index) =>
     getPositionAt(trail.route, startM + index * REJOIN_SPACING_M),
   );

@@ -26,7 +26,7 @@ export type WalkEffect =
   | { type: 'busyRoad' }
   | { type: 'finished' };
 
-/** A spell of leading the family somewhere other than along the route. */
+/** Guidance to the route or to a stop by a path other than the route. */
 export interface Diversion {
   reason: 'strayed' | 'startedAway' | 'missedStop' | 'requestedStop';
   stop: TrailStop;

@@ -19,11 +19,11 @@ import {
 import { getRouteProgressM } from './engineState';
 import type { Diversion, Transition } from './engineState';
 import type { Fix } from './fix';
-import { dropTurnsAt, listDue } from './guideLines';
+import { dropTurnsAt, listDueItems } from './guideLines';
 import { sayStockLine } from './speechEffects';
 
 /** Within this distance of the end of a detour or of the route, the family has reached it. */
-const END_REACH_M = 10;
+const END_RANGE_M = 10;
 /** Outside the pack's area, a detour is sought again after moving this far. */
 const RETRY_DISTANCE_M = 30;
 /** A family that walks on is told to turn round again only after this distance. */
@@ -39,7 +39,7 @@ const OPENING_LINES: Record<Diversion['reason'], StockLineKey> = {
 function leadToMissedStopAtEnd({ trail, state }: Transition): void {
   if (!state.tracker || getStopAhead(state)) return;
   const lastStop = trail.stops[trail.stops.length - 1];
-  if (getRouteProgressM(state) >= lastStop.atRouteM - END_REACH_M) {
+  if (getRouteProgressM(state) >= lastStop.atRouteM - END_RANGE_M) {
     beginDiversion(state, 'missedStop', state.unvisitedStops[0]);
   }
 }
@@ -55,7 +55,7 @@ function arriveAtDetourEnd(transition: Transition, { endRouteM }: Detour): void 
 function endOnRejoining(transition: Transition, { detour }: Diversion): void {
   const { trail, state } = transition;
   if (!state.tracker) return;
-  if (detour && getRemainingM(detour) <= END_REACH_M) {
+  if (detour && getRemainingM(detour) <= END_RANGE_M) {
     arriveAtDetourEnd(transition, detour);
   } else if (detour) {
     if (!isAlongRoute(trail, detour, getRouteProgressM(state))) return;
@@ -72,7 +72,7 @@ function endAtStop(transition: Transition, { reason, stop, detour }: Diversion, 
     return;
   }
   // A stop ticks from the edge of its radius, and the detour still has to lead to its door.
-  if (detour && getRemainingM(detour) > END_REACH_M) return;
+  if (detour && getRemainingM(detour) > END_RANGE_M) return;
 
   if (detour) arriveAtDetourEnd(transition, detour);
   const followingStop = trail.stops[trail.stops.indexOf(stop) + 1];
@@ -121,7 +121,7 @@ function followDetour(transition: Transition, diversion: Diversion, fix: Fix): v
     state.diversion = { ...diversion, stop, detour: null };
     return;
   }
-  const turn = listDue(detour.turns, detour.progressM).find(
+  const turn = listDueItems(detour.turns, detour.progressM).find(
     ({ atRouteM }) => atRouteM > detour.spokenToM,
   );
   if (turn) sayStockLine(transition, turn.direction);

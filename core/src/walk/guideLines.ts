@@ -1,7 +1,8 @@
 import { ANNOUNCEMENT_DISTANCE_M } from '../directions/manoeuvre';
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
-import { listBetween, sortByRoute, type RouteItem } from '../geo/routeOrder';
+import { listItemsBetween, sortByRoute } from '../geo/routeOrder';
+import type { RouteItem } from '../geo/routeOrder';
 import { isFollowingRoute } from './engineState';
 import type { EngineState, Transition } from './engineState';
 import { getToleranceM } from './fix';
@@ -12,7 +13,7 @@ import type { WalkLine, WalkTrail } from './walkTrail';
 /** A line further behind than this is dropped. */
 const PASSED_LINE_M = 5;
 /** One line can join its turn to a second, up to this much further on. */
-const JOINED_TURN_REACH_M = 20;
+const JOINED_TURN_RANGE_M = 20;
 /** A turn line before this is the way from the first stop, which holds however it was reached. */
 const MAX_DEPARTURE_M = 1;
 /** A family this far before a turn that they have heard has gone back, and will need it again. */
@@ -30,21 +31,30 @@ export function getPassedBeforeM(progressM: number): number {
   return progressM <= ANNOUNCEMENT_DISTANCE_M + PASSED_LINE_M ? 0 : progressM - PASSED_LINE_M;
 }
 
-export function listDue<Item extends RouteItem>(sortedItems: Item[], progressM: number): Item[] {
-  return listBetween(sortedItems, getPassedBeforeM(progressM), progressM + ANNOUNCEMENT_DISTANCE_M);
+export function listDueItems<Item extends RouteItem>(
+  sortedItems: Item[],
+  progressM: number,
+): Item[] {
+  return listItemsBetween(
+    sortedItems,
+    getPassedBeforeM(progressM),
+    progressM + ANNOUNCEMENT_DISTANCE_M,
+  );
 }
 
 /** Whether the family has made every turn that they were told about, and need only carry on. */
 export function isBetweenTurns(trail: WalkTrail, state: EngineState): boolean {
   if (!state.tracker || !isFollowingRoute(state)) return false;
   const { progressM } = state.tracker.estimate;
-  return listBetween(trail.lines.turn, progressM - JOINED_TURN_REACH_M, progressM).length === 0;
+  return (
+    listItemsBetween(trail.lines.turn, progressM - JOINED_TURN_RANGE_M, progressM).length === 0
+  );
 }
 
 /** The route's turn at a junction is wrong for a family that arrives there by another street. */
 export function dropTurnsAt({ trail, state }: Transition, atRouteM: number): void {
   const startM = Math.max(MAX_DEPARTURE_M, atRouteM - PASSED_LINE_M);
-  for (const line of listBetween(trail.lines.turn, startM, atRouteM + PASSED_LINE_M)) {
+  for (const line of listItemsBetween(trail.lines.turn, startM, atRouteM + PASSED_LINE_M)) {
     markSpoken(state, line);
   }
   state.rewalkFromM = atRouteM + PASSED_LINE_M;
@@ -74,8 +84,8 @@ export function sayDueLines(transition: Transition, fix: Fix): void {
   state.rewalkFromM = Math.min(state.rewalkFromM, progressM + REWALK_DISTANCE_M);
   const { turn, approachStop } = trail.lines;
   for (const line of sortByRoute([
-    ...listDue(approachStop, progressM),
-    ...listDue(turn, progressM),
+    ...listDueItems(approachStop, progressM),
+    ...listDueItems(turn, progressM),
   ])) {
     if (line.triggerType === 'turn') sayTurn(transition, line);
     else if (!isSpoken(state, line)) sayLine(transition, line);

@@ -18,7 +18,7 @@ const WRONG_WAY: Tolerance = { baseM: 8, sigmaCount: 2 };
 const RIGHT_WAY: Tolerance = { baseM: 2, sigmaCount: 1 };
 const MIN_TURNED_PROBABILITY = 0.9;
 
-function noteAwayFromRoute(transition: Transition, fix: Fix): void {
+function handleOffRouteFix(transition: Transition, fix: Fix): void {
   const { trail, state } = transition;
   // Walking up to a display that is set back from the street is not straying.
   if (trail.stops.some(stop => measurePointDistance(fix.point, stop.point) <= stop.radiusM)) return;
@@ -55,12 +55,12 @@ export function locateOnRoute(transition: Transition, fix: Fix): void {
   const tolerance = state.routeStatus === 'offRoute' ? BACK_ON_ROUTE : OFF_ROUTE;
   const passes = findPasses(trail.route, fix.point, getToleranceM(OFF_ROUTE, fix));
   if (passes.length === 0 || passes[0].offsetM > getToleranceM(tolerance, fix)) {
-    noteAwayFromRoute(transition, fix);
+    handleOffRouteFix(transition, fix);
     return;
   }
 
   const { route, grid } = trail;
-  const surroundings = {
+  const context = {
     route,
     grid,
     passes,
@@ -68,8 +68,8 @@ export function locateOnRoute(transition: Transition, fix: Fix): void {
     isWrongWay: state.routeStatus === 'wrongWay',
   };
   state.tracker = state.tracker
-    ? updateTracker(surroundings, state.tracker, fix)
-    : startTracker(surroundings, fix, getRouteProgressM(state));
+    ? updateTracker(context, state.tracker, fix)
+    : startTracker(context, fix, getRouteProgressM(state));
   state.progress = { ...state.progress, progressM: state.tracker.estimate.progressM };
   state.awaySinceMs = null;
   if (state.routeStatus === 'offRoute') state.rejoinedAtMs = fix.timeMs;

@@ -1,6 +1,6 @@
 import { getPointAt } from '../geo/measuredLine';
 import { measurePointDistance } from '../geo/plane';
-import { findNearest, listBetween } from '../geo/routeOrder';
+import { findNearestItem, listItemsBetween } from '../geo/routeOrder';
 import { isFollowingRoute } from './engineState';
 import type { Stand, Transition } from './engineState';
 import { getToleranceM } from './fix';
@@ -11,16 +11,16 @@ import type { WalkTrail } from './walkTrail';
 
 const MAX_STANDING_PROBABILITY = 0.3;
 const MIN_WALKING_PROBABILITY = 0.7;
-const STOP_REACH_M = 25;
+const STOP_RANGE_M = 25;
 const MIN_STAND_DURATION_MS = 5000;
 const MIN_ADVANCE_M = 3;
 /** A family this far from their stand has set off, even if not along the route. */
 const DEPARTURE: Tolerance = { baseM: 6, sigmaCount: 2.5 };
 /** A turn within this distance is the way on. */
-const TURN_REACH_M = 35;
+const TURN_RANGE_M = 35;
 
-function noteStanding({ trail, state }: Transition, fix: Fix, progressM: number): void {
-  const stop = findNearest(trail.stops, progressM, STOP_REACH_M);
+function recordStand({ trail, state }: Transition, fix: Fix, progressM: number): void {
+  const stop = findNearestItem(trail.stops, progressM, STOP_RANGE_M);
   const { stand } = state;
   if (!stop || (stand?.hasSetOff && stand.stopId === stop.id)) return;
   const startMs = stand && !stand.hasSetOff ? stand.startMs : fix.timeMs;
@@ -39,7 +39,7 @@ function isSettingOff(trail: WalkTrail, stand: Stand, estimate: RouteEstimate, f
 function sayWayOn(transition: Transition, stand: Stand, progressM: number): void {
   const { trail, state, effects } = transition;
   // A turn that they have just made is not repeated: they would make it a second time.
-  const turn = listBetween(trail.lines.turn, progressM - 1, progressM + TURN_REACH_M).at(0);
+  const turn = listItemsBetween(trail.lines.turn, progressM - 1, progressM + TURN_RANGE_M).at(0);
   if (!turn) {
     if (progressM > stand.progressM + MIN_ADVANCE_M) sayStockLine(transition, 'straight');
   } else if (isSpoken(state, turn)) {
@@ -61,6 +61,6 @@ export function sayWayOnAfterStand(transition: Transition, fix: Fix): void {
     state.stand = wasLongEnough ? { ...stand, hasSetOff: true } : null;
     if (wasLongEnough) sayWayOn(transition, stand, estimate.progressM);
   } else if (estimate.walkingProbability < MAX_STANDING_PROBABILITY) {
-    noteStanding(transition, fix, estimate.progressM);
+    recordStand(transition, fix, estimate.progressM);
   }
 }

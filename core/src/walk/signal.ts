@@ -27,7 +27,7 @@ export function checkSignal(transition: Transition, nowMs: number): void {
   }
 }
 
-/** Updates the GPS status, and returns the reading as a fix unless it is too vague or too old. */
+/** Updates the GPS status, and returns the reading as a fix unless it is too inaccurate or too old. */
 export function acceptReading(
   transition: Transition,
   reading: PositionReading,

@@ -5,10 +5,10 @@ import type { EngineState, WalkEffect } from './engineState';
 import { getPassedBeforeM } from './guideLines';
 import type { WalkLine } from './walkTrail';
 
-/** A remark about a place no longer applies once the family is this far from where it was due. */
-const REMARK_REACH_M = 40;
-/** A direction lapses sooner: by this distance its corner is behind them. */
-const DIRECTION_REACH_M = 20;
+/** A line other than a direction is stale this far from the fix that emitted it. */
+const LINE_RANGE_M = 40;
+/** A direction is stale sooner, because by this distance its corner has been passed. */
+const DIRECTION_RANGE_M = 20;
 
 function isStockLineStale(key: StockLineKey, movedM: number, state: EngineState): boolean {
   switch (key) {
@@ -23,9 +23,9 @@ function isStockLineStale(key: StockLineKey, movedM: number, state: EngineState)
       return state.gpsStatus === 'good';
     case 'busyRoad':
     case 'backOnRoute':
-      return movedM > REMARK_REACH_M;
+      return movedM > LINE_RANGE_M;
     default:
-      return movedM > DIRECTION_REACH_M;
+      return movedM > DIRECTION_RANGE_M;
   }
 }
 
@@ -52,5 +52,5 @@ export function isEffectStale(
   if ('line' in effect && effect.line.triggerType === 'turn') {
     return state.hasEnded || isTurnStale(effect.line, state);
   }
-  return movedM > REMARK_REACH_M;
+  return movedM > LINE_RANGE_M;
 }

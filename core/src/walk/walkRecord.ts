@@ -28,7 +28,7 @@ export function createWalk(
   };
 }
 
-/** True after each tick, line and reminder, and otherwise only once in a while, to spare the flash. */
+/** True after each tick, line and reminder, and otherwise every `PROGRESS_SAVE_INTERVAL_M`. */
 export function isSaveDue(saved: WalkProgress, current: WalkProgress): boolean {
   return (
     saved.visitedStopIds !== current.visitedStopIds ||

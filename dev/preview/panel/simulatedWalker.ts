@@ -12,7 +12,7 @@ import type { PhoneHandle } from './phoneHandle';
 
 const READING_INTERVAL_MS = 1000;
 const STEP_M = 1.2;
-/** The share of the GPS error that persists from one reading to the next. */
+/** The fraction of the GPS error that persists from one reading to the next. */
 const DRIFT_PERSISTENCE = 0.98;
 
 interface WalkerState {

@@ -2,8 +2,8 @@ import { ApiError } from '../api/ApiError';
 import { startIdleTimer } from '../api/idleTimer';
 import type { FileStore } from '../device/files/FileStore';
 
-/** Leaves time to show Retry within the spec's 15 s. */
-export const DOWNLOAD_IDLE_TIMEOUT_MS = 12_000;
+/** Short enough for Retry to show within 15 s of a stall. */
+const DOWNLOAD_IDLE_TIMEOUT_MS = 12_000;
 
 export interface FileRequest {
   url: string;

@@ -1,4 +1,4 @@
-/** Names one immutable version of a trail. A walk is one. */
+/** Identifies one immutable version of a trail. `Walk` satisfies this interface. */
 export interface PackReference {
   trailId: string;
   packVersion: number;

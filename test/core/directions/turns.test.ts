@@ -226,7 +226,7 @@ describe('footways', () => {
   });
 });
 
-test('a 500 m straight gets two words of comfort', () => {
+test('a 500 m straight gets two confirmations', () => {
   const texts = writeTurnTexts([createStreet('Long Lane', [0, 0], [600, 0])], START, [520, 10]);
   expectPrefixes(texts, 'Keep following Long Lane', 'Keep following Long Lane');
 });

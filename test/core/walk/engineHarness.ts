@@ -17,7 +17,7 @@ export function createTrail(path: string, stopDistancesM: number[], overrides = 
 }
 
 /** A stop's id, a line's id, a stock line's key, or the effect's type. */
-export function nameEffect(effect) {
+export function getEffectName(effect) {
   if (effect.type === 'repeatedLine') return `${effect.line.id} again`;
   if (effect.type === 'busyRoad') return 'reminder';
   return effect.stopId ?? effect.line?.id ?? effect.key ?? effect.type;
@@ -36,7 +36,7 @@ export function startEngine(description, { progress = NO_PROGRESS, planDetour = 
       engine.state = state;
       engine.log.push(
         ...effects.map(effect => ({
-          name: nameEffect(effect),
+          name: getEffectName(effect),
           point: lastPoint,
           timeMs: engine.nowMs,
         })),

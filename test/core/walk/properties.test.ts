@@ -9,7 +9,7 @@ import { createBusyZone } from '../../support/samplePaths';
 import { createSampleGraph, SAMPLE_TOWN } from '../../support/sampleStreets';
 import { generateTrail } from '../../support/sampleTrails';
 import { simulateWalk } from '../../support/simulatedWalk';
-import { createTrail, nameEffect, startEngine } from './engineHarness';
+import { createTrail, getEffectName, startEngine } from './engineHarness';
 
 const TRAIL = createTrail('0,0 200,0 200,100 330,100 200,100 200,300', [0, 150, 430, 600, 760], {
   busyZones: [createBusyZone(20, 90), createBusyZone(120, 190)],
@@ -122,7 +122,7 @@ function listStopsAndLines({ trail: description, fixes }, restartIndex = -1) {
     if (isSaveDue(savedProgress, state.progress)) savedProgress = state.progress;
     return step.effects.filter(({ type }) => type === 'stop' || type === 'line');
   });
-  return effects.map(nameEffect).sort();
+  return effects.map(getEffectName).sort();
 }
 
 test('restoring the saved progress at any fix loses and repeats nothing', () => {

@@ -58,7 +58,7 @@ export const ELF_PHRASEBOOK: Phrasebook = {
       '{}, team!',
       '{}!',
     ],
-    comfort: [
+    confirmation: [
       '{}. My little legs can hardly keep up!',
       '{}. Who knows Jingle Bells? Sing up!',
       "{}. You'd make brilliant elves!",

@@ -13,7 +13,7 @@ export type Topic =
   /** A stock turn can be played at any kerb, so its wordings are plain. */
   | 'stockTurn'
   | 'turnRound'
-  | 'comfort'
+  | 'confirmation'
   | 'stop'
   | 'photoStop'
   | 'busyAlongside'

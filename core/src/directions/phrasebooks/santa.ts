@@ -58,7 +58,7 @@ export const SANTA_PHRASEBOOK: Phrasebook = {
       '{}. No hurry.',
       '{}.',
     ],
-    comfort: [
+    confirmation: [
       "{}. You're doing splendidly, my dears.",
       '{}. What a night for a stroll!',
       "{}. You're all on my nice list.",

@@ -12,7 +12,7 @@ const SET_OFF_RATE = 0.04;
 const BACKWARD_DECAY_RATE = 0.04;
 /** Less probable moves are skipped, to save work. */
 const MIN_MOVE_PROBABILITY = 1e-5;
-/** Errors follow a Student's t distribution, so that one odd fix rules nothing out. */
+/** Errors follow a Student's t distribution, so that one outlier eliminates no hypothesis. */
 const DEGREES_OF_FREEDOM = 14;
 
 export interface Observation {
@@ -58,7 +58,12 @@ export function advanceHypotheses(
     return successor;
   }
 
-  function addMove(from: Hypothesis, atRouteM: number, prior: number, standingShare: number): void {
+  function addMove(
+    from: Hypothesis,
+    atRouteM: number,
+    prior: number,
+    standingFraction: number,
+  ): void {
     const { point } = grid[atRouteM];
     const driftEastM = from.driftEastM * driftDecay;
     const driftNorthM = from.driftNorthM * driftDecay;
@@ -69,14 +74,15 @@ export function advanceHypotheses(
     totalWeight += weight;
     totalSquaredError += weight * squaredError;
 
-    // Moves that end in one place merge, and their drifts are averaged by weight.
+    // Moves that end in one cell merge, and their drifts are averaged by weight.
     const successor = getSuccessor(atRouteM, from.direction);
     successor.weight += weight;
-    successor.standingWeight += weight * standingShare;
-    const share = weight / successor.weight;
-    successor.driftEastM += share * (driftEastM + driftGain * errorEastM - successor.driftEastM);
+    successor.standingWeight += weight * standingFraction;
+    const weightFraction = weight / successor.weight;
+    successor.driftEastM +=
+      weightFraction * (driftEastM + driftGain * errorEastM - successor.driftEastM);
     successor.driftNorthM +=
-      share * (driftNorthM + driftGain * errorNorthM - successor.driftNorthM);
+      weightFraction * (driftNorthM + driftGain * errorNorthM - successor.driftNorthM);
   }
 
   const stayProbability = Math.exp(-SET_OFF_RATE * elapsedS);

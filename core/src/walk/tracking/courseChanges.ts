@@ -1,11 +1,11 @@
 import { measureTurnAngle } from '../../geo/plane';
-import { listBetween } from '../../geo/routeOrder';
+import { listItemsBetween } from '../../geo/routeOrder';
 import type { Fix } from '../fix';
-import { placeHypothesis } from './hypothesis';
+import { createHypothesis } from './hypothesis';
 import type { Hypothesis } from './hypothesis';
 import { getBearingAt } from './routeIndex';
 import type { RoutePass } from './routeIndex';
-import type { Surroundings } from './surroundings';
+import type { TrackingContext } from './trackingContext';
 
 /** How often a family does each of these, per second. */
 const TURN_BACK_RATE = 0.0002;
@@ -15,7 +15,7 @@ const CORNER_CUT_RATE = 0.001;
 /** How fast "backwards on the way in" gives way to "forwards on the way out", which looks the same. */
 const BACKWARD_EXIT_RATE = 0.2;
 /** A family going the wrong way is put right by a dead end only when they turn round at it. */
-const DEAD_END_REACH_M = 20;
+const DEAD_END_RANGE_M = 20;
 const MIN_CORNER_CUT_M = 10;
 const MAX_CORNER_CUT_M = 40;
 const SAME_PASS_DISTANCE_M = 25;
@@ -23,13 +23,13 @@ const SAME_STREET_OFFSET_M = 3;
 const OPPOSITE_BEARING_DEG = 150;
 
 function isWayOut(
-  { route, unvisitedStops }: Surroundings,
+  { route, unvisitedStops }: TrackingContext,
   wayIn: RoutePass,
   pass: RoutePass,
 ): boolean {
   if (pass.atRouteM <= wayIn.atRouteM) return false;
   if (Math.abs(pass.offsetM - wayIn.offsetM) > SAME_STREET_OFFSET_M) return false;
-  if (listBetween(unvisitedStops, wayIn.atRouteM, pass.atRouteM).length > 0) return false;
+  if (listItemsBetween(unvisitedStops, wayIn.atRouteM, pass.atRouteM).length > 0) return false;
   const angleDeg = measureTurnAngle(
     getBearingAt(route, wayIn.atRouteM),
     getBearingAt(route, pass.atRouteM),
@@ -38,27 +38,27 @@ function isWayOut(
 }
 
 /** Where the route doubles back, if it runs in and out along this street past no unvisited stop. */
-function findDeadEndM(surroundings: Surroundings, progressM: number): number | null {
-  for (const wayIn of surroundings.passes) {
+function findDeadEndM(context: TrackingContext, progressM: number): number | null {
+  for (const wayIn of context.passes) {
     if (Math.abs(wayIn.atRouteM - progressM) > SAME_PASS_DISTANCE_M) continue;
-    const wayOut = surroundings.passes.find(pass => isWayOut(surroundings, wayIn, pass));
+    const wayOut = context.passes.find(pass => isWayOut(context, wayIn, pass));
     if (wayOut) return (wayIn.atRouteM + wayOut.atRouteM) / 2;
   }
   return null;
 }
 
 /** The same point of the street as `likeliest`, on the route's way out of it. */
-function findWayOutM(surroundings: Surroundings, { atRouteM }: Hypothesis): number | null {
-  const deadEndM = findDeadEndM(surroundings, atRouteM);
+function findWayOutM(context: TrackingContext, { atRouteM }: Hypothesis): number | null {
+  const deadEndM = findDeadEndM(context, atRouteM);
   if (deadEndM === null || deadEndM < atRouteM) return null;
-  if (surroundings.isWrongWay && deadEndM - atRouteM > DEAD_END_REACH_M) return null;
-  return Math.min(Math.round(2 * deadEndM - atRouteM), surroundings.grid.length - 1);
+  if (context.isWrongWay && deadEndM - atRouteM > DEAD_END_RANGE_M) return null;
+  return Math.min(Math.round(2 * deadEndM - atRouteM), context.grid.length - 1);
 }
 
-function turnRound(surroundings: Surroundings, likeliest: Hypothesis): Hypothesis {
+function createReversalHypothesis(context: TrackingContext, likeliest: Hypothesis): Hypothesis {
   const walking = { ...likeliest, standingWeight: 0 };
   const isForward = likeliest.direction === 1;
-  const wayOutM = findWayOutM(surroundings, likeliest);
+  const wayOutM = findWayOutM(context, likeliest);
   // Having seen the lights from short of the dead end, they are on the way out, not the wrong way.
   if (wayOutM !== null) {
     const weight = isForward ? EARLY_EXIT_RATE : BACKWARD_EXIT_RATE;
@@ -70,8 +70,12 @@ function turnRound(surroundings: Surroundings, likeliest: Hypothesis): Hypothesi
 }
 
 /** From inside a corner the route passes twice, and the family may skip from one pass to the next. */
-function cutCorner({ grid, passes }: Surroundings, likeliest: Hypothesis, fix: Fix): Hypothesis[] {
-  const currentFit = placeHypothesis(grid, likeliest.atRouteM, fix).weight;
+function listCornerCutHypotheses(
+  { grid, passes }: TrackingContext,
+  likeliest: Hypothesis,
+  fix: Fix,
+): Hypothesis[] {
+  const currentFit = createHypothesis(grid, likeliest.atRouteM, fix).weight;
   return passes
     .filter(({ atRouteM }) => {
       const skippedM = atRouteM - likeliest.atRouteM;
@@ -80,20 +84,21 @@ function cutCorner({ grid, passes }: Surroundings, likeliest: Hypothesis, fix: F
       );
     })
     .map(({ atRouteM }) => {
-      const hypothesis = placeHypothesis(grid, Math.round(atRouteM), fix);
-      const fitShare = hypothesis.weight / (hypothesis.weight + currentFit);
-      return { ...hypothesis, weight: CORNER_CUT_RATE * fitShare };
+      const hypothesis = createHypothesis(grid, Math.round(atRouteM), fix);
+      const fitFraction = hypothesis.weight / (hypothesis.weight + currentFit);
+      return { ...hypothesis, weight: CORNER_CUT_RATE * fitFraction };
     });
 }
 
-/** Faint hypotheses that, at `lastFix`, the family did something other than follow the route. */
+/** Low-weight hypotheses that the family reversed or cut a corner at `lastFix`. */
 export function listCourseChanges(
-  surroundings: Surroundings,
+  context: TrackingContext,
   likeliest: Hypothesis,
   lastFix: Fix,
   elapsedS: number,
 ): Hypothesis[] {
-  return [turnRound(surroundings, likeliest), ...cutCorner(surroundings, likeliest, lastFix)].map(
-    hypothesis => ({ ...hypothesis, weight: hypothesis.weight * elapsedS }),
-  );
+  return [
+    createReversalHypothesis(context, likeliest),
+    ...listCornerCutHypotheses(context, likeliest, lastFix),
+  ].map(hypothesis => ({ ...hypothesis, weight: hypothesis.weight * elapsedS }));
 }

@@ -13,11 +13,11 @@ const OUTLIER_ERROR_RATIO = 10;
 
 /** How a fix's error on each axis relates to the last fix's: a one-dimensional Kalman filter. */
 export interface GpsNoise {
-  /** The share of the last drift that remains. */
+  /** The fraction of the last drift that remains. */
   driftDecay: number;
   /** The variance of the error that the last drift does not predict. */
   residualVariance: number;
-  /** The share of that error that is new drift. The rest is jitter, which the next fix forgets. */
+  /** The fraction of that error that is new drift. The rest is jitter, which the next fix forgets. */
   driftGain: number;
 }
 

@@ -11,7 +11,7 @@ const CLUSTER_RADIUS_M = 20;
 /** Along the route, or against it. */
 export type Direction = 1 | -1;
 
-/** One place where the family may be. */
+/** A candidate position and direction on the route. */
 export interface Hypothesis {
   /** Whole metres, so also an index into the route's grid. */
   atRouteM: number;
@@ -34,7 +34,7 @@ export interface RouteEstimate {
 }
 
 /** Walking forward at `atRouteM`, weighted by how likely the drift is that this implies. */
-export function placeHypothesis(grid: RouteCell[], atRouteM: number, fix: Fix): Hypothesis {
+export function createHypothesis(grid: RouteCell[], atRouteM: number, fix: Fix): Hypothesis {
   const { point } = grid[atRouteM];
   const driftEastM = fix.point[0] - point[0];
   const driftNorthM = fix.point[1] - point[1];
@@ -43,7 +43,7 @@ export function placeHypothesis(grid: RouteCell[], atRouteM: number, fix: Fix): 
   return { atRouteM, direction: 1, weight, standingWeight: 0, driftEastM, driftNorthM };
 }
 
-/** Keeps the most probable hypotheses, heaviest first, with weights that sum to about 1. */
+/** Keeps the most probable hypotheses, in descending order, with weights that sum to about 1. */
 export function normalizeHypotheses(hypotheses: Hypothesis[]): Hypothesis[] {
   const totalWeight = hypotheses.reduce((sum, { weight }) => sum + weight, 0);
   return hypotheses

@@ -16,13 +16,13 @@ const STEP_SIGMA_COUNT = 2.2;
 export interface Pace {
   distanceM: number;
   durationS: number;
-  /** The start of the spell of unbroken walking that is being timed. */
+  /** The start of the interval of continuous walking that is being timed. */
   sampleStart: Fix | null;
-  /** The last spell was too fast for walking: they are running, cycling or driving. */
+  /** The last sample was too fast for walking: they are running, cycling or driving. */
   isFasterThanWalking: boolean;
 }
 
-/** An assumed spell of walking at a family's usual pace, which real walking soon outweighs. */
+/** A prior at a family's usual pace, which measured samples soon outweigh. */
 export const INITIAL_PACE: Pace = {
   distanceM: 8,
   durationS: 8,
@@ -50,7 +50,7 @@ export function updatePace(
   if (!pace.sampleStart) return { ...pace, sampleStart: fix };
   const durationS = (fix.timeMs - pace.sampleStart.timeMs) / 1000;
   const distanceM = measurePointDistance(pace.sampleStart.point, fix.point);
-  // A gap in the fixes, or a clock set back, spoils the sample.
+  // A gap in the fixes, or a clock set back, invalidates the sample.
   if (durationS < 0 || durationS > 2 * SAMPLE_DURATION_S) return { ...pace, sampleStart: fix };
   if (distanceM > MAX_PACE_MPS * Math.max(durationS, SAMPLE_DURATION_S)) {
     return { ...pace, sampleStart: fix, isFasterThanWalking: true };

@@ -1,7 +1,8 @@
 import { getPointAt } from '../../geo/measuredLine';
 import type { MeasuredLine } from '../../geo/measuredLine';
 import type { Point } from '../../geo/projection';
-import { listBetween, type RouteItem } from '../../geo/routeOrder';
+import { listItemsBetween } from '../../geo/routeOrder';
+import type { RouteItem } from '../../geo/routeOrder';
 
 /** How strongly a stop draws a family to a halt, and how far from it they tend to stand. */
 const STOP_HAZARD = 2;
@@ -19,10 +20,10 @@ function computeNormalDensity(deviation: number, sigma: number): number {
 }
 
 export function createRouteGrid(route: MeasuredLine, sortedStops: RouteItem[]): RouteCell[] {
-  const reachM = 3 * STAND_SIGMA_M;
+  const rangeM = 3 * STAND_SIGMA_M;
   let haltHazard = 0;
   return Array.from({ length: Math.round(route.lengthM) + 1 }, (_, atRouteM) => {
-    for (const stop of listBetween(sortedStops, atRouteM - reachM, atRouteM + reachM)) {
+    for (const stop of listItemsBetween(sortedStops, atRouteM - rangeM, atRouteM + rangeM)) {
       haltHazard += STOP_HAZARD * computeNormalDensity(atRouteM - stop.atRouteM, STAND_SIGMA_M);
     }
     return { point: getPointAt(route, atRouteM), haltHazard };

@@ -5,7 +5,7 @@ import { findNearestFraction, interpolatePoint, measurePointDistance } from '../
 import type { Point } from '../../geo/projection';
 import type { LngLat } from '../../model/geometry';
 
-const BEARING_REACH_M = 3;
+const BEARING_WINDOW_M = 3;
 
 /** A line with a spatial index of its segments, so that a look-up costs the same at any length. */
 export interface IndexedLine extends MeasuredLine {
@@ -66,5 +66,5 @@ export function findPasses(line: IndexedLine, point: Point, radiusM: number): Ro
 }
 
 export function getBearingAt(line: MeasuredLine, distanceM: number): number {
-  return measureBearingBetween(line, distanceM - BEARING_REACH_M, distanceM + BEARING_REACH_M);
+  return measureBearingBetween(line, distanceM - BEARING_WINDOW_M, distanceM + BEARING_WINDOW_M);
 }

@@ -6,10 +6,10 @@ import { listCourseChanges } from './courseChanges';
 import { isOutlier, learnRoughness, modelGpsNoise } from './gpsNoise';
 import { estimateProgress } from './hypothesis';
 import type { Hypothesis, RouteEstimate } from './hypothesis';
+import { initializeHypotheses } from './initializeHypotheses';
 import { getSpeedMps, INITIAL_PACE, listSteps, updatePace } from './pace';
 import type { Pace } from './pace';
-import { relocate } from './relocate';
-import type { Surroundings } from './surroundings';
+import type { TrackingContext } from './trackingContext';
 
 /** Progress is saved at least this often, so a restored walk is at most this far ahead of it. */
 export const PROGRESS_SAVE_INTERVAL_M = 30;
@@ -17,14 +17,14 @@ export const PROGRESS_SAVE_INTERVAL_M = 30;
 const MIN_PREDICTION_S = 0.6;
 /** After a longer gap the family may have halted or turned, so they are located afresh. */
 const MAX_PREDICTION_S = 9;
-/** A longer jump is believed at once. */
+/** A longer jump relocates the tracker without waiting for a second fix. */
 const MAX_OUTLIER_M = 70;
 /** The track is lost when the estimate is this many sigmas from where the route passes the fix. */
 const LOST_TRACK_SIGMAS = 3.5;
 
 /** A hidden Markov model of the family's distance along the route. See docs/guidance.md. */
 export interface Tracker {
-  /** Heaviest first; never empty. */
+  /** In descending order of weight; never empty. */
   hypotheses: Hypothesis[];
   estimate: RouteEstimate;
   /** The last fix that updated the hypotheses. */
@@ -36,11 +36,11 @@ export interface Tracker {
 
 /** Locates the family, probably at or just after `expectedProgressM`. */
 export function startTracker(
-  surroundings: Surroundings,
+  context: TrackingContext,
   fix: Fix,
   expectedProgressM: number,
 ): Tracker {
-  const hypotheses = relocate(surroundings, fix, {
+  const hypotheses = initializeHypotheses(context, fix, {
     lastProgressM: expectedProgressM,
     direction: 1,
     minTravelM: 0,
@@ -60,9 +60,9 @@ function getElapsedS(tracker: Tracker, fix: Fix): number {
   return (fix.timeMs - tracker.fix.timeMs) / 1000;
 }
 
-function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix): Tracker {
+function relocateTracker(context: TrackingContext, tracker: Tracker, fix: Fix): Tracker {
   const displacementM = measurePointDistance(tracker.fix.point, fix.point);
-  const hypotheses = relocate(surroundings, fix, {
+  const hypotheses = initializeHypotheses(context, fix, {
     lastProgressM: tracker.estimate.progressM,
     direction: tracker.hypotheses[0].direction,
     minTravelM: displacementM,
@@ -71,7 +71,11 @@ function relocateTracker(surroundings: Surroundings, tracker: Tracker, fix: Fix)
   return { ...tracker, hypotheses, estimate: estimateProgress(hypotheses), fix };
 }
 
-function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, fix: Fix): boolean {
+function hasLostTrack(
+  { route, passes }: TrackingContext,
+  estimate: RouteEstimate,
+  fix: Fix,
+): boolean {
   const errorM = measurePointDistance(fix.point, getPointAt(route, estimate.progressM));
   const toleranceM = LOST_TRACK_SIGMAS * fix.driftSigmaM;
   const isAbreast = passes.some(
@@ -80,12 +84,12 @@ function hasLostTrack({ route, passes }: Surroundings, estimate: RouteEstimate, 
   return !isAbreast && errorM - passes[0].offsetM > toleranceM;
 }
 
-function followOnFoot(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
+function advanceTracker(context: TrackingContext, previous: Tracker, fix: Fix): Tracker {
   const elapsedS = getElapsedS(previous, fix);
   const noise = modelGpsNoise(fix, elapsedS, previous.roughness);
-  const changes = listCourseChanges(surroundings, previous.hypotheses[0], previous.fix, elapsedS);
+  const changes = listCourseChanges(context, previous.hypotheses[0], previous.fix, elapsedS);
   const { hypotheses, squaredError } = advanceHypotheses(
-    surroundings.grid,
+    context.grid,
     [...previous.hypotheses, ...changes],
     { point: fix.point, elapsedS, noise, steps: listSteps(previous.pace, elapsedS) },
   );
@@ -95,25 +99,25 @@ function followOnFoot(surroundings: Surroundings, previous: Tracker, fix: Fix): 
     wasLastFixOutlier: isOutlier(noise, squaredError),
   };
 
-  // One stray fix is ignored. A second in a row means that the family really has moved.
+  // One outlier is ignored. A second in a row means that the family really has moved.
   if (tracker.wasLastFixOutlier) {
     const isJump = previous.wasLastFixOutlier || squaredError > MAX_OUTLIER_M ** 2;
-    return isJump ? relocateTracker(surroundings, tracker, fix) : tracker;
+    return isJump ? relocateTracker(context, tracker, fix) : tracker;
   }
   const estimate = estimateProgress(hypotheses);
-  return hasLostTrack(surroundings, estimate, fix)
-    ? relocateTracker(surroundings, tracker, fix)
+  return hasLostTrack(context, estimate, fix)
+    ? relocateTracker(context, tracker, fix)
     : { ...tracker, hypotheses, estimate, fix };
 }
 
-export function updateTracker(surroundings: Surroundings, previous: Tracker, fix: Fix): Tracker {
+export function updateTracker(context: TrackingContext, previous: Tracker, fix: Fix): Tracker {
   const elapsedS = getElapsedS(previous, fix);
   if (Math.abs(elapsedS) < MIN_PREDICTION_S) return previous;
   const canPredict =
     elapsedS > 0 && elapsedS <= MAX_PREDICTION_S && !previous.pace.isFasterThanWalking;
   const tracker = canPredict
-    ? followOnFoot(surroundings, previous, fix)
-    : relocateTracker(surroundings, previous, fix);
+    ? advanceTracker(context, previous, fix)
+    : relocateTracker(context, previous, fix);
   const { pace, estimate, roughness } = tracker;
   return {
     ...tracker,

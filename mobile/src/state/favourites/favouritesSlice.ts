@@ -24,7 +24,7 @@ interface SyncResult {
   serverFavourites: Favourite[];
 }
 
-export function getFavouriteKey({
+function getFavouriteKey({
   userId,
   trailId,
   stopId,

@@ -35,7 +35,7 @@ function startSource(
     const failureCount = failureCounts.get(itemId) ?? 0;
     failureCounts.set(itemId, failureCount + 1);
     const backoffMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
-    // Jitter stops a whole town from retrying in the same second after an outage.
+    // Jitter stops all clients from retrying in the same second after an outage.
     const delayMs = backoffMs * (0.5 + Math.random() / 2);
     const timer = setTimeout(() => {
       retryTimers.delete(itemId);

@@ -10,7 +10,7 @@ import { selectWalk } from './walksSlice';
 
 type UtteranceSelector = (utterances: PackUtterances) => Utterance[];
 
-/** Speaks a walk's clips through the single voice, and keeps the caption in step. */
+/** Plays a walk's clips through the speech queue, and keeps the caption in sync. */
 export interface Narrator {
   queue: SpeechQueue;
   /** What the guide says unasked. While muted it is only captioned. */
@@ -21,7 +21,7 @@ export interface Narrator {
   sayAgain(): boolean;
   /** Clears the caption if its line has ended and no longer applies. */
   clearStaleCaption(): void;
-  /** Stops the voice and forgets what was said. */
+  /** Stops playback, and clears the queue and the line that `sayAgain` repeats. */
   reset(): void;
 }
 

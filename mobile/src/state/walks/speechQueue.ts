@@ -18,7 +18,7 @@ export interface Utterance extends PlayingClip {
   isStale?(): boolean;
 }
 
-/** The app's single voice. */
+/** Plays one clip at a time. */
 export interface SpeechQueue {
   /** Queues by priority, and interrupts a clip that is stale or of lower priority. */
   enqueue(utterances: Utterance[]): void;
@@ -38,7 +38,7 @@ function isUrgent({ priority }: Utterance): boolean {
   return priority === 'busyRoad' || priority === 'turn';
 }
 
-/** Keeps the newest of each id, so that crowded stops share one chime and one cheer. */
+/** Keeps the newest of each id, so that crowded stops share one chime and one stock line. */
 function removeDuplicates(utterances: Utterance[]): Utterance[] {
   return [...new Map(utterances.map(utterance => [utterance.id, utterance])).values()];
 }

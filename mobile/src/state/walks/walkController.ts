@@ -3,11 +3,11 @@ import pLimit from 'p-limit';
 import type { StoreContext } from '../store';
 import { deleteWalksWithAccount } from './deleteWalksWithAccount';
 import { holdHandsCardToggled } from './guidanceSlice';
+import { manageTracking } from './manageTracking';
+import { manageWalkSession } from './manageWalkSession';
 import { createNarrator } from './narrator';
 import { pauseInBackground } from './pauseInBackground';
 import { restoreWalks } from './restoreWalks';
-import { ownWalkSession } from './sessionOwner';
-import { ownTracking } from './trackingOwner';
 import { walkSettingsChanged } from './walkSettingsSlice';
 import {
   activateWalk,
@@ -73,8 +73,8 @@ export function createWalkController(context: StoreContext): WalkController {
   const { dispatch } = context.store;
   const narrator = createNarrator(context);
   const { queue, listUtterances } = narrator;
-  const getSession = ownWalkSession(context, narrator);
-  ownTracking(context, event => getSession()?.handleEvent(event));
+  const getSession = manageWalkSession(context, narrator);
+  manageTracking(context, event => getSession()?.handleEvent(event));
   pauseInBackground(context);
   deleteWalksWithAccount(context);
   // Each activation awaits a permission prompt, and two at once could leave two walks active.

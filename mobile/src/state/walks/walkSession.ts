@@ -63,7 +63,7 @@ export function createWalkSession(
     return () => (isStale ||= isEffectStale(effect, emittedState, state));
   }
 
-  function speak(effects: WalkEffect[]): void {
+  function announceEffects(effects: WalkEffect[]): void {
     narrator.announce(walkId, utterances =>
       effects.flatMap(effect => {
         const isStale = createStalenessCheck(effect);
@@ -73,7 +73,7 @@ export function createWalkSession(
     if (isBetweenTurns(trail, state)) narrator.clearStaleCaption();
   }
 
-  function alertFamily(effects: WalkEffect[]): void {
+  function updateAlerts(effects: WalkEffect[]): void {
     const reminder = effects.find(({ type }) => type === 'busyRoad');
     if (reminder) {
       isReminderStale = createStalenessCheck(reminder);
@@ -97,12 +97,12 @@ export function createWalkSession(
       if (!walk.manualMode) {
         store.dispatch(guidanceChanged({ walkId, guidance: describeGuidance(trail, state) }));
       }
-      alertFamily(step.effects);
-      speak(step.effects);
+      updateAlerts(step.effects);
+      announceEffects(step.effects);
       // Last, because saving the final tick ends this session.
       if (isSaveDue(savedProgress, state.progress)) saveProgress();
     },
-    sayStockLine: key => speak([{ type: 'stockLine', key }]),
+    sayStockLine: key => announceEffects([{ type: 'stockLine', key }]),
     end() {
       state = advanceWalk(trail, state, { type: 'leave' }).state;
       saveProgress();

@@ -17,7 +17,7 @@ function selectTrackedWalkId(state: RootState): string | undefined {
 }
 
 /** The only code that starts or stops location and the foreground service. */
-export function ownTracking(
+export function manageTracking(
   { store, services, startListening }: StoreContext,
   onEvent: (event: WalkEvent) => void,
 ): void {

@@ -4,7 +4,7 @@ import type { RouteCell } from './routeGrid';
 import type { RoutePass } from './routeIndex';
 
 /** What the tracker knows of the trail around one fix. */
-export interface Surroundings {
+export interface TrackingContext {
   route: MeasuredLine;
   grid: RouteCell[];
   /** In route order. */

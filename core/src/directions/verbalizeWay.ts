@@ -24,7 +24,7 @@ export function isNamed(
   return detail === 'named' && way.name !== null && way.kind !== 'steps' && way.kind !== 'crossing';
 }
 
-export function nameWay(way: WayDescription, detail: Detail): string {
+export function formatWayName(way: WayDescription, detail: Detail): string {
   if (way.isRoundabout) return 'the roundabout';
   // Mappers append notes in brackets, and a second language after a slash or a semicolon.
   if (isNamed(way, detail)) return way.name.replace(/(?: \(| \/ |;).*/, '');
@@ -32,9 +32,12 @@ export function nameWay(way: WayDescription, detail: Detail): string {
 }
 
 /** Undefined where the way taken looks no different from the way arrived on. */
-export function wordTarget({ way, approachWay }: Manoeuvre, detail: Detail): string | undefined {
+export function verbalizeTarget(
+  { way, approachWay }: Manoeuvre,
+  detail: Detail,
+): string | undefined {
   if (detail === 'brief') return undefined;
-  const noun = nameWay(way, detail);
+  const noun = formatWayName(way, detail);
   if (way.isRoundabout) return `at ${noun}`;
   if (way.kind === 'steps') return `and take ${noun}`;
   if (isNamed(way, detail)) {

@@ -1,9 +1,9 @@
-import type { ComfortCue, InstructionCue } from './cue';
+import type { ConfirmationCue, InstructionCue } from './cue';
 import type { Manoeuvre } from './manoeuvre';
-import { wordStep } from './wordStep';
-import type { Clause } from './wordStep';
-import { nameWay } from './wordWay';
-import type { Detail } from './wordWay';
+import { verbalizeStep } from './verbalizeStep';
+import type { Clause } from './verbalizeStep';
+import { formatWayName } from './verbalizeWay';
+import type { Detail } from './verbalizeWay';
 
 /** For two joined steps, from the most to the least informative. */
 const DETAIL_PAIRS: [Detail, Detail][] = [
@@ -25,35 +25,37 @@ function formatClause({ action, target }: Clause): string {
     : `${action} ${target}`;
 }
 
-function wordFirstStep(
+function verbalizeFirstStep(
   { steps: [step], stopId, isFollowOn }: InstructionCue,
   detail: Detail,
 ): string {
-  const clause = wordStep(step, detail);
+  const clause = verbalizeStep(step, detail);
   if (step.kind === 'depart') return formatClause(clause);
   if (stopId === null) return `${isFollowOn ? 'then ' : ''}${formatClause(clause)}`;
   if (step.kind === 'turnRound') return `when you've seen the lights, ${clause.action}`;
   return formatClause({ ...clause, action: `${clause.action} after this stop` });
 }
 
-function wordSecondStep(step: Manoeuvre, detail: Detail): string {
+function verbalizeSecondStep(step: Manoeuvre, detail: Detail): string {
   if (step.kind === 'continue' && step.way.kind === 'steps') return 'take the steps ahead';
   if (step.kind === 'continue' && detail !== 'brief')
-    return `follow ${nameWay(step.way, detail)} ahead`;
-  return formatClause(wordStep(step, detail));
+    return `follow ${formatWayName(step.way, detail)} ahead`;
+  return formatClause(verbalizeStep(step, detail));
 }
 
 /** Wordings of an instruction with no character in them, from the most to the least informative. */
-export function wordInstruction(cue: InstructionCue): string[] {
+export function verbalizeInstruction(cue: InstructionCue): string[] {
   const secondStep = cue.steps[1];
   return DETAIL_PAIRS.map(([firstDetail, secondDetail]) => {
-    const firstClause = wordFirstStep(cue, firstDetail);
+    const firstClause = verbalizeFirstStep(cue, firstDetail);
     return secondStep
-      ? `${firstClause}, then ${wordSecondStep(secondStep, secondDetail)}`
+      ? `${firstClause}, then ${verbalizeSecondStep(secondStep, secondDetail)}`
       : firstClause;
   });
 }
 
-export function wordComfort({ way }: ComfortCue): string[] {
-  return (['named', 'described'] as const).map(detail => `keep following ${nameWay(way, detail)}`);
+export function verbalizeConfirmation({ way }: ConfirmationCue): string[] {
+  return (['named', 'described'] as const).map(
+    detail => `keep following ${formatWayName(way, detail)}`,
+  );
 }

@@ -14,7 +14,7 @@ function selectSessionKey(state: RootState): string | undefined {
 }
 
 /** Keeps one session open for the active walk. Returns a getter for it. */
-export function ownWalkSession(
+export function manageWalkSession(
   context: StoreContext,
   narrator: Narrator,
 ): () => WalkSession | null {

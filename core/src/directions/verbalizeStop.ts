@@ -23,7 +23,7 @@ function listSubjects({ stop, position }: StopCue): string[] {
 }
 
 /** Wordings of a stop's announcement, from the most to the least informative. */
-export function wordStop(cue: StopCue): string[] {
+export function verbalizeStop(cue: StopCue): string[] {
   const subjects = listSubjects(cue);
   if (cue.position === 'first') return subjects.map(subject => `we start at ${subject}`);
   const prefix = cue.isFollowOn ? 'after that, ' : '';

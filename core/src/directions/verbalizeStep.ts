@@ -1,9 +1,9 @@
 import type { Departure, Step } from './cue';
 import { getSide } from './manoeuvre';
 import type { Manoeuvre, ManoeuvreKind } from './manoeuvre';
+import { formatWayName, isNamed, verbalizeTarget } from './verbalizeWay';
+import type { Detail } from './verbalizeWay';
 import { isRoad } from './ways';
-import { isNamed, nameWay, wordTarget } from './wordWay';
-import type { Detail } from './wordWay';
 
 export interface Clause {
   /** For example "turn left at the end". */
@@ -32,7 +32,7 @@ export function getCompassPoint(bearing: number): string {
   return COMPASS_POINTS[Math.round(bearing / 45) % COMPASS_POINTS.length];
 }
 
-function wordTurn({ direction, earlierTurningCount = 0 }: Manoeuvre): string {
+function verbalizeTurn({ direction, earlierTurningCount = 0 }: Manoeuvre): string {
   const side = getSide(direction);
   const ordinal = ORDINALS[earlierTurningCount];
   if (earlierTurningCount > 0 && ordinal) return `take the ${ordinal} ${side}`;
@@ -41,10 +41,10 @@ function wordTurn({ direction, earlierTurningCount = 0 }: Manoeuvre): string {
   return `turn ${side}`;
 }
 
-function wordCrossing({ direction, way, approachWay }: Manoeuvre, detail: Detail): Clause {
+function verbalizeCrossing({ direction, way, approachWay }: Manoeuvre, detail: Detail): Clause {
   const side = getSide(direction);
   if (detail === 'brief') return { action: side ? `cross to your ${side}` : 'go straight across' };
-  const road = nameWay({ ...way, isBridge: false, isRoundabout: false }, detail);
+  const road = formatWayName({ ...way, isBridge: false, isRoundabout: false }, detail);
   if (side) return { action: `turn ${side} to cross ${road}` };
   // To someone walking along a road, "the road" would mean that one.
   if (isRoad(approachWay) && !isNamed(way, detail)) {
@@ -53,34 +53,37 @@ function wordCrossing({ direction, way, approachWay }: Manoeuvre, detail: Detail
   return { action: 'go straight on', target: `across ${road}` };
 }
 
-function wordDeparture({ sideFacingDisplay, bearing }: Departure): string {
+function verbalizeDeparture({ sideFacingDisplay, bearing }: Departure): string {
   if (sideFacingDisplay === null) return `head ${getCompassPoint(bearing)} on your map`;
   if (sideFacingDisplay === 'behind') return 'set off with the lights behind you';
   return `go ${sideFacingDisplay} as you face the lights`;
 }
 
-function wordJunctionAction(step: Manoeuvre, detail: Detail): string {
+function verbalizeJunctionAction(step: Manoeuvre, detail: Detail): string {
   if (step.kind === 'continue') return 'go straight on';
-  const action = step.kind === 'fork' ? `keep ${getSide(step.direction)}` : wordTurn(step);
+  const action = step.kind === 'fork' ? `keep ${getSide(step.direction)}` : verbalizeTurn(step);
   const landmark = LANDMARKS[step.kind];
   return landmark && detail !== 'brief' && !step.way.isRoundabout
     ? `${action} ${landmark}`
     : action;
 }
 
-export function wordStep(step: Step, detail: Detail): Clause {
-  const wordWay = (preposition: string): string | undefined =>
-    detail === 'brief' ? undefined : `${preposition} ${nameWay(step.way, detail)}`;
+export function verbalizeStep(step: Step, detail: Detail): Clause {
+  const verbalizeWay = (preposition: string): string | undefined =>
+    detail === 'brief' ? undefined : `${preposition} ${formatWayName(step.way, detail)}`;
   switch (step.kind) {
     case 'depart':
-      return { action: wordDeparture(step), target: wordWay('along') };
+      return { action: verbalizeDeparture(step), target: verbalizeWay('along') };
     case 'turnRound':
       return { action: 'turn round' };
     case 'cross':
-      return wordCrossing(step, detail);
+      return verbalizeCrossing(step, detail);
     case 'bend':
-      return { action: wordTurn(step), target: wordWay('following') };
+      return { action: verbalizeTurn(step), target: verbalizeWay('following') };
     default:
-      return { action: wordJunctionAction(step, detail), target: wordTarget(step, detail) };
+      return {
+        action: verbalizeJunctionAction(step, detail),
+        target: verbalizeTarget(step, detail),
+      };
   }
 }

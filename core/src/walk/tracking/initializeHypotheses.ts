@@ -1,13 +1,13 @@
 import type { Fix } from '../fix';
-import { normalizeHypotheses, placeHypothesis } from './hypothesis';
+import { createHypothesis, normalizeHypotheses } from './hypothesis';
 import type { Direction, Hypothesis } from './hypothesis';
-import type { Surroundings } from './surroundings';
+import type { TrackingContext } from './trackingContext';
 
 /** Hypotheses are placed on each side of a pass, a third of a sigma apart. */
 const SAMPLES_PER_SIDE = 7;
 const SAMPLE_SPACING_SIGMAS = 1 / 3;
 const TRAVEL_TOLERANCE_M = 15;
-const TRAVEL_TOLERANCE_SHARE = 0.15;
+const TRAVEL_TOLERANCE_FRACTION = 0.15;
 const REVERSAL_PROBABILITY = 0.02;
 const RECOVERY_PROBABILITY = 0.3;
 /** The odds of standing against walking: anywhere, and extra for each unit of a cell's halt hazard. */
@@ -26,7 +26,7 @@ export interface RelocationPrior {
 /** Falls off slowly outside the expected range, because a family can join anywhere. */
 function weighTravel({ minTravelM, maxTravelM }: RelocationPrior, travelM: number): number {
   const excessM = Math.max(0, minTravelM - travelM, travelM - maxTravelM);
-  const toleranceM = TRAVEL_TOLERANCE_M + TRAVEL_TOLERANCE_SHARE * maxTravelM;
+  const toleranceM = TRAVEL_TOLERANCE_M + TRAVEL_TOLERANCE_FRACTION * maxTravelM;
   return 1 / (1 + (excessM / toleranceM) ** 2);
 }
 
@@ -37,7 +37,7 @@ function weighDirection(prior: RelocationPrior, passM: number, direction: Direct
   return probability * weighTravel(prior, direction * advanceM);
 }
 
-function listCandidateDistancesM({ grid, passes }: Surroundings, fix: Fix): number[] {
+function listCandidateDistancesM({ grid, passes }: TrackingContext, fix: Fix): number[] {
   const distancesM = new Set<number>();
   for (const pass of passes) {
     for (let index = -SAMPLES_PER_SIDE; index <= SAMPLES_PER_SIDE; index++) {
@@ -47,25 +47,25 @@ function listCandidateDistancesM({ grid, passes }: Surroundings, fix: Fix): numb
   return [...distancesM].filter(atRouteM => atRouteM >= 0 && atRouteM < grid.length);
 }
 
-function getStandingOdds({ grid }: Surroundings, atRouteM: number): number {
+function getStandingOdds({ grid }: TrackingContext, atRouteM: number): number {
   const hazard = grid[atRouteM].haltHazard - (grid[atRouteM - 1]?.haltHazard ?? 0);
   return STANDING_ODDS + STANDING_ODDS_PER_HAZARD * hazard;
 }
 
 /** Starts fresh hypotheses wherever the route passes the fix. */
-export function relocate(
-  surroundings: Surroundings,
+export function initializeHypotheses(
+  context: TrackingContext,
   fix: Fix,
   prior: RelocationPrior,
 ): Hypothesis[] {
-  const hypotheses = listCandidateDistancesM(surroundings, fix).flatMap(atRouteM => {
-    const placed = placeHypothesis(surroundings.grid, atRouteM, fix);
-    const standingOdds = getStandingOdds(surroundings, atRouteM);
+  const hypotheses = listCandidateDistancesM(context, fix).flatMap(atRouteM => {
+    const hypothesis = createHypothesis(context.grid, atRouteM, fix);
+    const standingOdds = getStandingOdds(context, atRouteM);
     return ([1, -1] as const).map(direction => {
-      const walkingWeight = placed.weight * weighDirection(prior, atRouteM, direction);
+      const walkingWeight = hypothesis.weight * weighDirection(prior, atRouteM, direction);
       const standingWeight = walkingWeight * standingOdds;
       const weight = walkingWeight + standingWeight;
-      return { ...placed, direction, weight, standingWeight };
+      return { ...hypothesis, direction, weight, standingWeight };
     });
   });
   return normalizeHypotheses(hypotheses);
