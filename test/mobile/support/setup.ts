@@ -16,3 +16,14 @@ globalThis.setTimeout = Object.assign((...timeoutArguments) => {
   return timer;
 }, scheduleTimeout);
 afterAll(() => timers.forEach(timer => clearTimeout(timer)));
+
+// Replies from the loopback server update the store outside `act`, as they do in the app.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The test renderer has no native handles, which the bottom sheet warns about on every render.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes('scrollable node handle')) printWarning(message, ...details);
+};
