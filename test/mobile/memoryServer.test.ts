@@ -1,13 +1,12 @@
-import { startMemoryServer } from '../memoryServer/startMemoryServer';
 import { createSamplePack, SAMPLE_TRAIL_ID } from '../support/samplePack';
 import { createClient, createPublishedTrail, registerUser } from '../support/testClient';
+import { startBackend } from './support/backend';
 
-let server: Awaited<ReturnType<typeof startMemoryServer>>;
+let server;
 
 beforeEach(async () => {
-  server = await startMemoryServer();
+  server = await startBackend();
 });
-afterEach(() => server.close());
 
 test('the in-memory server serves a ready-made pack', async () => {
   const sample = createSamplePack();

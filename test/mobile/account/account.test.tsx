@@ -1,14 +1,10 @@
 import { endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
 import { screen, waitFor } from '@testing-library/react-native';
+import { registerUser } from '../../support/testClient';
+import { signInWithNewAccount, startSampleBackend } from '../support/backend';
 import { renderRuntime } from '../support/renderApp';
-import {
-  registerAccount,
-  SAMPLE_PASSWORD,
-  signInWithNewAccount,
-  startSampleBackend,
-} from '../support/sampleBackend';
+import { fillField, openTab, pressButton } from '../support/screenSteps';
 import { startRuntime } from '../support/startRuntime';
-import { fillField, openTab, pressButton } from '../support/walkSteps';
 
 let server;
 let runtime;
@@ -35,7 +31,7 @@ test('registering signs in and returns to the screen that asked', async () => {
 
   await fillField('Your name', 'Walker');
   await fillField('E-mail', ' Walker@Example.com ');
-  await fillField('Password', SAMPLE_PASSWORD);
+  await fillField('Password', 'a long password');
   await pressButton('Create account');
 
   await expectSignedIn();
@@ -52,21 +48,21 @@ test('an invalid field shows its error and sends nothing', async () => {
 });
 
 test('a wrong password is refused and the typed e-mail stays', async () => {
-  await registerAccount(runtime);
+  const { email } = (await registerUser(server.url)).credentials;
   await openAccount();
 
-  await fillField('E-mail', 'walker@example.com');
+  await fillField('E-mail', email);
   await fillField('Password', 'not the password');
   await pressButton('Sign in');
 
   expect(await screen.findByText(/match/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('walker@example.com');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
 });
 
 test('a forgotten password is reset with the e-mailed code', async () => {
-  await registerAccount(runtime);
+  const { email } = (await registerUser(server.url)).credentials;
   await openAccount();
-  await fillField('E-mail', 'walker@example.com');
+  await fillField('E-mail', email);
   await pressButton('Forgotten your password?');
   await pressButton('Send me a code');
   await waitFor(() => expect(server.sentMail).toHaveLength(1));

@@ -7,7 +7,7 @@ const EXPIRED_CLAIMS = Buffer.from(JSON.stringify({ sub: 'user-1', exp: 1 })).to
 const EXPIRED_TOKEN = `header.${EXPIRED_CLAIMS}.signature`;
 
 function startWithToken(token) {
-  return startRuntime({ disk: { ...createFakeDisk(), token } });
+  return startRuntime({ disk: createFakeDisk({ token }) });
 }
 
 test("an expired token is not used, but its account's records stay visible", async () => {

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../memoryServer/faults';
-import { startSampleBackend } from '../support/sampleBackend';
-import { fillField, pressButton, renderActiveWalk } from '../support/walkSteps';
+import { startSampleBackend } from '../support/backend';
+import { renderActiveWalk } from '../support/renderActiveWalk';
+import { fillField, pressButton } from '../support/screenSteps';
 
 async function claimAtFinish(guess, runtimeOptions = {}) {
   const runtime = await renderActiveWalk(runtimeOptions);

@@ -2,12 +2,12 @@ import { toLngLat } from '@glimmerlane/core/geo/projection';
 import { REQUEST_TIMEOUT_MS } from '@glimmerlane/mobile/src/api/httpClient';
 import { trailQueries } from '@glimmerlane/mobile/src/state/queries/trailQueries';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createSamplePack } from '../../support/samplePack';
+import { startSampleBackend } from '../support/backend';
 import { installPack } from '../support/installPack';
 import { getMap, listDrawnFeatures } from '../support/mapQueries';
 import { renderApp, renderRuntime } from '../support/renderApp';
-import { startRuntime } from '../support/startRuntime';
+import { restartRuntime, startRuntime } from '../support/startRuntime';
 
 const sample = createSamplePack();
 const { pack } = sample;
@@ -15,10 +15,8 @@ const { pack } = sample;
 let server;
 
 beforeEach(async () => {
-  server = await startMemoryServer();
-  server.publishPack(sample);
+  ({ server } = await startSampleBackend(sample));
 });
-afterEach(() => server.close());
 
 function findTrailRow() {
   return screen.findByLabelText(/^Holly Lane Lights/);
@@ -30,10 +28,9 @@ async function openExplore() {
   return runtime;
 }
 
-async function restartApp({ controls, services }, options = {}) {
-  await services.persistence.flush();
+async function restartApp(runtime) {
   await screen.unmountAsync();
-  return renderApp({ apiUrl: server.url, disk: controls.disk, ...options });
+  return renderRuntime(await restartRuntime(runtime));
 }
 
 function dragMapTo(camera) {

@@ -4,9 +4,9 @@ import {
 } from '@glimmerlane/mobile/src/state/explore/exploreSlice';
 import { selectSavedTrails } from '@glimmerlane/mobile/src/state/explore/savedTrails';
 import { trailQueries } from '@glimmerlane/mobile/src/state/queries/trailQueries';
-import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createSamplePack, SAMPLE_TRAIL_ID } from '../../support/samplePack';
 import exploreRecords from '../fixtures/explore-v1.json';
+import { startBackend } from '../support/backend';
 import { createFakeDisk } from '../support/fakeStorage';
 import { startRuntime } from '../support/startRuntime';
 
@@ -17,10 +17,9 @@ let server;
 let runtime;
 
 beforeEach(async () => {
-  server = await startMemoryServer();
+  server = await startBackend();
   runtime = await startRuntime({ apiUrl: server.url });
 });
-afterEach(() => server.close());
 
 async function listTrails(bounds) {
   await runtime.store.dispatch(
@@ -34,10 +33,7 @@ function getSavedIds() {
 }
 
 test('the version 1 records open', async () => {
-  const disk = createFakeDisk();
-  for (const [key, record] of Object.entries(exploreRecords)) {
-    disk.records.set(key, JSON.stringify(record));
-  }
+  const disk = createFakeDisk({ records: exploreRecords });
 
   runtime = await startRuntime({ disk });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createSamplePack } from '../../support/samplePack';
+import { startSampleBackend } from '../support/backend';
 import { installPack } from '../support/installPack';
 import { renderApp } from '../support/renderApp';
 
@@ -11,10 +11,8 @@ const POSTER_TEXT = `trail:${pack.id}`;
 let server;
 
 beforeEach(async () => {
-  server = await startMemoryServer();
-  server.publishPack(sample);
+  ({ server } = await startSampleBackend(sample));
 });
-afterEach(() => server.close());
 
 async function openScan(options = {}) {
   const runtime = await renderApp({ apiUrl: server.url, ...options });

@@ -1,8 +1,8 @@
 import { downloadPack } from '@glimmerlane/mobile/src/state/packs/downloadPack';
 import { getPackReference } from '@glimmerlane/mobile/src/storage/packFiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createSamplePack } from '../../support/samplePack';
+import { startSampleBackend } from '../support/backend';
 import { getMap } from '../support/mapQueries';
 import { renderRuntime } from '../support/renderApp';
 import { startRuntime } from '../support/startRuntime';
@@ -15,11 +15,9 @@ let publishedTrail;
 let runtime;
 
 beforeEach(async () => {
-  server = await startMemoryServer();
-  publishedTrail = server.publishPack(sample);
+  ({ server, trail: publishedTrail } = await startSampleBackend(sample));
   runtime = await startRuntime({ apiUrl: server.url, initialUrl: `trail:${pack.id}` });
 });
-afterEach(() => server.close());
 
 async function openTrailDetail() {
   await renderRuntime(runtime);

@@ -5,7 +5,7 @@ import { selectHasSessionExpired } from '@glimmerlane/mobile/src/state/session/s
 import { beginSession, endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
 import { waitFor } from '@testing-library/react-native';
 import { createUuid, SAMPLE_TRAIL_ID } from '../../support/samplePack';
-import { signInWithNewAccount, startSampleBackend } from '../support/sampleBackend';
+import { holdRequest, signInWithNewAccount, startSampleBackend } from '../support/backend';
 import { startRuntime } from '../support/startRuntime';
 
 let server;
@@ -76,25 +76,24 @@ test('a removal made offline is synced', async () => {
 test('a change made during a sync is not undone by its reply', async () => {
   const token = await signInWithNewAccount(runtime);
   await waitForSync(runtime);
-  let releaseRequest;
-  server.addFault({ count: 1, delayUntil: new Promise(resolve => (releaseRequest = resolve)) });
+  const sync = holdRequest(server, 'POST /favourites/sync');
   toggleStop(runtime, 1);
   await waitFor(() => expect(server.requests.at(-1).body.changes).toHaveLength(1));
 
   toggleStop(runtime, 1);
-  releaseRequest();
+  sync.release();
 
   expect(await listStopNamesOnAnotherPhone(token)).toEqual([]);
 });
 
 test("one account's favourites do not pass to the next account on the phone", async () => {
-  await signInWithNewAccount(runtime, 'first@example.com');
+  await signInWithNewAccount(runtime);
   runtime.controls.setOnline(false);
   toggleStop(runtime, 1);
   await runtime.store.dispatch(endSession('signedOut'));
   runtime.controls.setOnline(true);
 
-  const secondToken = await signInWithNewAccount(runtime, 'second@example.com');
+  const secondToken = await signInWithNewAccount(runtime);
 
   expect(await listStopNamesOnAnotherPhone(secondToken)).toEqual([]);
   expect(listStopNames(runtime)).toEqual([]);

@@ -2,15 +2,11 @@ import { toggleFavourite } from '@glimmerlane/mobile/src/state/favourites/favour
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../memoryServer/faults';
 import { createUuid, SAMPLE_TRAIL_ID } from '../../support/samplePack';
+import { registerUser } from '../../support/testClient';
+import { signInWithNewAccount, startSampleBackend } from '../support/backend';
 import { renderRuntime } from '../support/renderApp';
-import {
-  registerAccount,
-  SAMPLE_PASSWORD,
-  signInWithNewAccount,
-  startSampleBackend,
-} from '../support/sampleBackend';
+import { fillField, openTab, pressButton } from '../support/screenSteps';
 import { startRuntime } from '../support/startRuntime';
-import { fillField, openTab, pressButton } from '../support/walkSteps';
 
 const VOTE = { trailId: SAMPLE_TRAIL_ID, stopId: createUuid(1) };
 
@@ -33,12 +29,12 @@ async function openFavourites() {
 }
 
 test('a vote tapped while signed out is cast after signing in', async () => {
-  await registerAccount(runtime);
+  const { email, password } = (await registerUser(server.url)).credentials;
   await openFavourites();
 
   await pressButton('Vote for House 1');
-  await fillField('E-mail', 'walker@example.com');
-  await fillField('Password', SAMPLE_PASSWORD);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
   await pressButton('Sign in');
 
   expect(await screen.findByText('Your vote')).toBeOnTheScreen();

@@ -11,9 +11,9 @@ import { selectTrailList } from '@glimmerlane/mobile/src/state/drafts/trailListS
 import { selectUserId } from '@glimmerlane/mobile/src/state/session/sessionSlice';
 import { beginSession, endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
 import { registerUser } from '../../support/testClient';
+import { holdRequest } from '../support/backend';
 import {
   createDraftDriver,
-  holdRequest,
   openRoutedDraft,
   setUpOrganiser,
   startOwnerRuntime,

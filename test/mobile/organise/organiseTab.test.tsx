@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createPublishedTrail, createRoutedTrail } from '../../support/testClient';
 import storedDrafts from '../fixtures/drafts-v1.json';
 import { createFakeDisk } from '../support/fakeStorage';
+import { fillField, pressButton } from '../support/screenSteps';
 import { startRuntime } from '../support/startRuntime';
 import { setUpOrganiser, startOwnerRuntime } from './organiserFixture';
-import { fillField, openOrganiseTab, openTrailEditor, pressButton } from './organiserScreens';
+import { openOrganiseTab, openTrailEditor } from './organiserScreens';
 
 const fixture = setUpOrganiser();
 
@@ -68,10 +69,7 @@ test('deleting a trail removes it from the server and the list', async () => {
 });
 
 test('version 1 of the stored draft records opens', async () => {
-  const disk = createFakeDisk();
-  for (const [key, record] of Object.entries(storedDrafts)) {
-    disk.records.set(key, JSON.stringify(record));
-  }
+  const disk = createFakeDisk({ records: storedDrafts });
 
   const { store } = await startRuntime({ disk });
 

@@ -2,8 +2,8 @@ import { selectDraft, selectSaveStatus } from '@glimmerlane/mobile/src/state/dra
 import { debounceEnded, draftEdited } from '@glimmerlane/mobile/src/state/drafts/draftsSlice';
 import { refreshDraft } from '@glimmerlane/mobile/src/state/drafts/draftSync';
 import { waitFor } from '@testing-library/react-native';
-import { startMemoryServer } from '../../memoryServer/startMemoryServer';
 import { createRoutedTrail, registerUser } from '../../support/testClient';
+import { startBackend } from '../support/backend';
 import { createFakeDisk } from '../support/fakeStorage';
 import { startRuntime } from '../support/startRuntime';
 
@@ -11,15 +11,14 @@ import { startRuntime } from '../support/startRuntime';
 export function setUpOrganiser() {
   const fixture = {};
   beforeEach(async () => {
-    fixture.server = await startMemoryServer();
+    fixture.server = await startBackend();
     fixture.owner = await registerUser(fixture.server.url);
   });
-  afterEach(() => fixture.server.close());
   return fixture;
 }
 
 export function startOwnerRuntime({ server, owner }, options = {}) {
-  const disk = { ...createFakeDisk(), token: owner.token };
+  const disk = createFakeDisk({ token: owner.token });
   return startRuntime({ apiUrl: server.url, disk, ...options });
 }
 
@@ -51,16 +50,4 @@ export async function openRoutedDraft(fixture) {
   await runtime.services.persistence.flush();
   fixture.server.requests.length = 0;
   return createDraftDriver(runtime, id);
-}
-
-/** Delays the next matching request until `release` is called. */
-export function holdRequest(server, request: string) {
-  let release;
-  server.addFault({ request, count: 1, delayUntil: new Promise(resolve => (release = resolve)) });
-  const hasArrived = () =>
-    server.requests.some(({ method, path }) => `${method} ${path}`.startsWith(request));
-  return {
-    release,
-    waitForArrival: () => waitFor(() => expect(hasArrived()).toBe(true)),
-  };
 }

@@ -1,19 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sampleProjection } from '../../support/samplePack';
 import { renderRuntime } from '../support/renderApp';
+import { openTab, pressButton } from '../support/screenSteps';
 import { createDraftDriver, startOwnerRuntime } from './organiserFixture';
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** `point` is in metres from the sample town's origin. */
 export async function pressMap(point: [number, number]) {
@@ -23,7 +12,7 @@ export async function pressMap(point: [number, number]) {
 
 export async function openOrganiseTab(runtime) {
   await renderRuntime(runtime);
-  fireEvent.press(screen.getByLabelText(/^Organise, tab/));
+  await openTab('Organise');
   return runtime;
 }
 

@@ -7,8 +7,9 @@ import {
   createRoutedTrail,
   createTrailId,
 } from '../../support/testClient';
+import { fillField, findButton, pressButton } from '../support/screenSteps';
 import { setUpOrganiser } from './organiserFixture';
-import { fillField, findButton, openTrailEditor, pressButton } from './organiserScreens';
+import { openTrailEditor } from './organiserScreens';
 
 const fixture = setUpOrganiser();
 

@@ -3,8 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../memoryServer/faults';
 import { toSampleLocation } from '../../support/sampleStreets';
 import { createRoutedTrail, registerUser } from '../../support/testClient';
+import { fillField, findButton, pressButton } from '../support/screenSteps';
 import { setUpOrganiser } from './organiserFixture';
-import { fillField, findButton, openTrailEditor, pressButton, pressMap } from './organiserScreens';
+import { openTrailEditor, pressMap } from './organiserScreens';
 
 const fixture = setUpOrganiser();
 const SECOND_STOP_POINT = [212, 80];

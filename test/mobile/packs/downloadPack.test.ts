@@ -9,8 +9,8 @@ import { getPackFilePath } from '@glimmerlane/mobile/src/storage/packPaths';
 import { createHash } from 'node:crypto';
 import { setImmediate as waitForNextTick } from 'node:timers/promises';
 import { SAMPLE_TRAIL_ID } from '../../support/samplePack';
-import { startPackServer } from '../support/packServer';
 import { startRuntime } from '../support/startRuntime';
+import { startPackServer } from './packServer';
 
 const TURN_PATH = 'audio/santa/turn-1.mp3';
 const SECOND_VERSION = {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton, renderActiveWalk } from '../support/walkSteps';
+import { renderActiveWalk } from '../support/renderActiveWalk';
+import { pressButton } from '../support/screenSteps';
 import { listVisiblePhotos } from './photoSteps';
 
 afterEach(() => jest.useRealTimers());

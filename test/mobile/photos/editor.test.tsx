@@ -1,13 +1,13 @@
 import { LIMITS } from '@glimmerlane/core/model/limits';
 import { StickerView } from '@glimmerlane/mobile/src/components/photo/composition/StickerView';
 import { photoDecorated } from '@glimmerlane/mobile/src/state/photos/photosSlice';
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Image, PixelRatio } from 'react-native';
 import { createSticker } from '../../support/sampleOwnPhoto';
 import { renderRuntime } from '../support/renderApp';
-import { startRuntime } from '../support/startRuntime';
-import { openTab, pressButton } from '../support/walkSteps';
-import { capturePhoto, listVisiblePhotos, restartRuntime, waitUntil } from './photoSteps';
+import { openTab, pressButton } from '../support/screenSteps';
+import { restartRuntime, startRuntime } from '../support/startRuntime';
+import { capturePhoto, listVisiblePhotos } from './photoSteps';
 
 const HAT_AND_STAR = [createSticker(), createSticker({ key: 2, id: 'star' })];
 
@@ -111,7 +111,7 @@ test('Save to phone shares the export and submits nothing', async () => {
 
   await pressAndExport('Save to phone');
 
-  await waitUntil(() => expect(runtime.controls.sharedFiles).toHaveLength(1));
+  await waitFor(() => expect(runtime.controls.sharedFiles).toHaveLength(1));
   expect(listVisiblePhotos(runtime)).toMatchObject([
     { status: 'draft', renderedPath: runtime.controls.sharedFiles[0].path },
   ]);

@@ -3,20 +3,19 @@ import { listPhotoOutboxItems } from '@glimmerlane/mobile/src/state/photos/photo
 import { refreshOwnPhotos } from '@glimmerlane/mobile/src/state/photos/refreshOwnPhotos';
 import { selectHasSessionExpired } from '@glimmerlane/mobile/src/state/session/sessionSlice';
 import { beginSession, endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
+import { waitFor } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../memoryServer/faults';
 import { SAMPLE_TRAIL_ID } from '../../support/samplePack';
-import { signInWithNewAccount } from '../support/sampleBackend';
-import { startRuntime } from '../support/startRuntime';
+import { holdRequest, signInWithNewAccount } from '../support/backend';
+import { restartRuntime, startRuntime } from '../support/startRuntime';
 import {
   capturePhoto,
   listStoredEntries,
   listVisiblePhotos,
-  restartRuntime,
   startSignedInRuntime,
   submitNewPhoto,
   uploadNewPhoto,
   waitForStatus,
-  waitUntil,
 } from './photoSteps';
 
 let runtime;
@@ -70,7 +69,7 @@ test('an upload whose reply is lost is retried and leaves one pending photo', as
 test('a photo outlasts an expired token and is sent after the same account signs in', async () => {
   server.addFault({ request: 'POST /photos', refuse: 'unauthenticated', count: 1 });
   const photoId = await submitNewPhoto(runtime);
-  await waitUntil(() => expect(selectHasSessionExpired(runtime.store.getState())).toBe(true));
+  await waitFor(() => expect(selectHasSessionExpired(runtime.store.getState())).toBe(true));
   expect(listVisiblePhotos(runtime)).toMatchObject([{ status: 'queued' }]);
 
   await runtime.store.dispatch(beginSession(token));
@@ -85,7 +84,7 @@ test.each(['signedOut', 'expired'])(
     await submitNewPhoto(runtime);
     await runtime.store.dispatch(endSession(reason));
 
-    await signInWithNewAccount(runtime, 'neighbour@example.com');
+    await signInWithNewAccount(runtime);
 
     expect(listVisiblePhotos(runtime)).toEqual([]);
     expect(listPhotoOutboxItems(runtime.store.getState())).toEqual([]);
@@ -120,23 +119,19 @@ test('a deletion made offline reaches the server after a restart', async () => {
 
   await restartRuntime(runtime);
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
   expect(server.state.photos.size).toBe(0);
 });
 
 test('a photo deleted during its upload does not stay on the server', async () => {
-  let releaseUpload;
-  server.addFault({
-    request: 'POST /photos',
-    delayUntil: new Promise(resolve => (releaseUpload = resolve)),
-  });
+  const upload = holdRequest(server, 'POST /photos');
   await submitNewPhoto(runtime);
-  await waitUntil(() => expect(countUploads()).toBe(1));
+  await waitFor(() => expect(countUploads()).toBe(1));
 
   await deleteOnlyPhoto();
-  releaseUpload();
+  upload.release();
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
   expect(server.state.photos.size).toBe(0);
 });
 
@@ -147,7 +142,7 @@ test('deleting a queued photo that never reached the server completes', async ()
 
   runtime.controls.setOnline(true);
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
   expect(countUploads()).toBe(0);
 });
 
@@ -189,7 +184,7 @@ test('a list fetched before a deletion does not restore the photo', async () => 
   const stalePage = await runtime.services.api.listOwnPhotos();
   jest.spyOn(runtime.services.api, 'listOwnPhotos').mockImplementation(async () => {
     await deleteOnlyPhoto();
-    await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+    await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
     return stalePage;
   });
 

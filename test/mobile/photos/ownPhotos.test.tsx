@@ -1,15 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signInWithNewAccount, startSampleBackend } from '../support/backend';
 import { renderRuntime } from '../support/renderApp';
-import { signInWithNewAccount, startSampleBackend } from '../support/sampleBackend';
+import { openTab, pressButton } from '../support/screenSteps';
 import { startRuntime } from '../support/startRuntime';
-import { openTab, pressButton } from '../support/walkSteps';
 import {
   listStoredEntries,
   listVisiblePhotos,
   startSignedInRuntime,
   submitNewPhoto,
   uploadNewPhoto,
-  waitUntil,
 } from './photoSteps';
 
 describe('a photo submitted before signing in', () => {
@@ -30,7 +29,7 @@ describe('a photo submitted before signing in', () => {
 
     await pressButton('Send from my account');
 
-    await waitUntil(() => expect(listVisiblePhotos(runtime)[0].status).toBe('pending'));
+    await waitFor(() => expect(listVisiblePhotos(runtime)[0].status).toBe('pending'));
   });
 
   test('becomes a draft if the account declines', async () => {
@@ -74,6 +73,6 @@ test('deleting from My Walks removes the photo from the phone and the server', a
   await pressButton('Delete photo: House 2');
   await pressButton('Delete photo');
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
   expect(server.state.photos.size).toBe(0);
 });

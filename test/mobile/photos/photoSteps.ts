@@ -4,24 +4,14 @@ import { selectOwnPhotos } from '@glimmerlane/mobile/src/state/photos/photoSelec
 import { submitPhoto } from '@glimmerlane/mobile/src/state/photos/submitPhoto';
 import { waitFor } from '@testing-library/react-native';
 import { SAMPLE_PHOTO_POINT } from '../../support/sampleOwnPhoto';
+import { signInWithNewAccount, startSampleBackend } from '../support/backend';
 import { createTemporaryImage } from '../support/fakeCamera';
-import { signInWithNewAccount, startSampleBackend } from '../support/sampleBackend';
 import { startRuntime } from '../support/startRuntime';
-
-export function waitUntil(assertion) {
-  return waitFor(assertion, { interval: 5, timeout: 20_000 });
-}
 
 export async function startSignedInRuntime() {
   const { server, trail } = await startSampleBackend();
   const runtime = await startRuntime({ apiUrl: server.url });
   return { server, trail, runtime, token: await signInWithNewAccount(runtime) };
-}
-
-/** A new process on the same disk. */
-export async function restartRuntime({ services, controls }, options = {}) {
-  await services.persistence.flush();
-  return startRuntime({ apiUrl: services.settings.apiUrl, disk: controls.disk, ...options });
 }
 
 export function listVisiblePhotos({ store }) {
@@ -51,7 +41,7 @@ export async function submitNewPhoto(runtime, overrides = {}) {
 }
 
 export function waitForStatus({ store }, photoId, status) {
-  return waitUntil(() => expect(store.getState().photos.records[photoId].status).toBe(status));
+  return waitFor(() => expect(store.getState().photos.records[photoId].status).toBe(status));
 }
 
 export async function uploadNewPhoto(runtime) {

@@ -1,9 +1,9 @@
 import { selectUserId } from '@glimmerlane/mobile/src/state/session/sessionSlice';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { REFUSAL_MESSAGE } from '../../memoryServer/faults';
 import { renderRuntime } from '../support/renderApp';
-import { fillField, openTab, pressButton } from '../support/walkSteps';
-import { startSignedInRuntime, uploadNewPhoto, waitUntil } from './photoSteps';
+import { fillField, openTab, pressButton } from '../support/screenSteps';
+import { startSignedInRuntime, uploadNewPhoto } from './photoSteps';
 
 /** Opens Photo Review on a trail with two photos in `state`. `photos` are the server's records. */
 async function openReview(state = 'pending') {
@@ -89,7 +89,7 @@ test('an approved photo that is taken down leaves the gallery', async () => {
   await pressButton('Take down');
   await pressButton('Take photo down');
 
-  await waitUntil(() =>
+  await waitFor(() =>
     expect(screen.getAllByRole('button', { name: /^Photo \d$/ })).toHaveLength(1),
   );
   expect(photos.map(photo => photo.state)).toEqual(['rejected', 'approved']);

@@ -3,20 +3,19 @@ import { deletePhoto } from '@glimmerlane/mobile/src/state/photos/deletePhoto';
 import { photoDecorated } from '@glimmerlane/mobile/src/state/photos/photosSlice';
 import { submitPhoto } from '@glimmerlane/mobile/src/state/photos/submitPhoto';
 import { endSession } from '@glimmerlane/mobile/src/state/session/sessionThunks';
+import { waitFor } from '@testing-library/react-native';
 import { createSticker, SAMPLE_PHOTO_POINT } from '../../support/sampleOwnPhoto';
 import photoRecords from '../fixtures/photo-v1.json';
 import { createFakeDisk } from '../support/fakeStorage';
 import { installPack } from '../support/installPack';
-import { startRuntime } from '../support/startRuntime';
+import { restartRuntime, startRuntime } from '../support/startRuntime';
 import {
   capturePhoto,
   exportPhoto,
   listStoredEntries,
   listVisiblePhotos,
-  restartRuntime,
   startSignedInRuntime,
   uploadNewPhoto,
-  waitUntil,
 } from './photoSteps';
 
 const DECORATION = { frameId: 'holly', stickers: [createSticker()] };
@@ -121,7 +120,7 @@ test('a kill at any write of a deletion leaves the photo everywhere or nowhere',
     async verify(runtime, { server }) {
       const photoCount = listVisiblePhotos(runtime).length;
       // One record, with the original, the thumbnail and the export.
-      await waitUntil(() => expect(listStoredEntries(runtime)).toHaveLength(photoCount * 4));
+      await waitFor(() => expect(listStoredEntries(runtime)).toHaveLength(photoCount * 4));
       expect(server.state.photos.size).toBe(photoCount);
     },
   });
@@ -138,7 +137,7 @@ test('a disk that fills during a capture leaves no partial photo', async () => {
 
   await expect(capturePhoto(runtime)).rejects.toThrow('ENOSPC');
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
 });
 
 test('deleting a photo frees its space on a full disk', async () => {
@@ -148,7 +147,7 @@ test('deleting a photo frees its space on a full disk', async () => {
 
   await runtime.store.dispatch(deletePhoto(listVisiblePhotos(runtime)[0]));
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
 });
 
 test('a capture and its export leave no temporary file', async () => {
@@ -202,13 +201,11 @@ test('deleting the account removes its photos from the phone', async () => {
 
   await runtime.store.dispatch(endSession('accountDeleted'));
 
-  await waitUntil(() => expect(listStoredEntries(runtime)).toEqual([]));
+  await waitFor(() => expect(listStoredEntries(runtime)).toEqual([]));
 });
 
 test('version 1 photos open whole', async () => {
-  const disk = createFakeDisk();
-  for (const [key, record] of Object.entries(photoRecords))
-    disk.records.set(key, JSON.stringify(record));
+  const disk = createFakeDisk({ records: photoRecords });
 
   const { store } = await startRuntime({ disk });
 

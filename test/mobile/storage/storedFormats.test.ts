@@ -7,9 +7,7 @@ import { startRuntime } from '../support/startRuntime';
 
 // The fixtures are what released versions stored. Add new ones; never edit these.
 
-async function restoreState(records, disk = createFakeDisk()) {
-  for (const [key, record] of Object.entries(records))
-    disk.records.set(key, JSON.stringify(record));
+async function restoreState(disk) {
   return (await startRuntime({ disk, isOnline: false })).store.getState();
 }
 
@@ -18,22 +16,22 @@ function listValues(records) {
 }
 
 test('version 1 favourites open whole', async () => {
-  const { favourites } = await restoreState(favouriteRecords);
+  const { favourites } = await restoreState(createFakeDisk({ records: favouriteRecords }));
 
   expect(Object.values(favourites)).toMatchObject(listValues(favouriteRecords));
 });
 
 test('version 1 claims open whole', async () => {
-  const { claims } = await restoreState(claimRecords);
+  const { claims } = await restoreState(createFakeDisk({ records: claimRecords }));
 
   expect(Object.values(claims)).toMatchObject(listValues(claimRecords));
 });
 
 test('a version 1 pack opens whole', async () => {
-  const disk = createFakeDisk();
+  const disk = createFakeDisk({ records: packRecords });
   disk.files.set('packs/H011Y234/1/manifest.json', Buffer.from(JSON.stringify(manifest)));
 
-  const { packs } = await restoreState(packRecords, disk);
+  const { packs } = await restoreState(disk);
 
   expect(Object.values(packs.manifests)).toMatchObject([manifest]);
 });

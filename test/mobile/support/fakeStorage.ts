@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
 import { dirname } from 'node:path/posix';
 
-/** What outlives the app's process. Pass one disk to two devices to simulate a restart. */
-export function createFakeDisk() {
+/** What outlives the app's process. `records` are parsed JSON, by key, as in the fixtures. */
+export function createFakeDisk({ records = {}, token = null } = {}) {
   return {
-    records: new Map(),
+    records: new Map(Object.entries(records).map(([key, record]) => [key, JSON.stringify(record)])),
     files: new Map(),
     directories: new Set(['.']),
     /** Files outside the store, by URI, as the camera and the resizer leave them. */
     temporaryFiles: new Map(),
-    token: null,
+    token,
     isFull: false,
   };
 }

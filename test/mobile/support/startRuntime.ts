@@ -15,3 +15,9 @@ export async function startRuntime({
   await runtime.restoration;
   return { ...runtime, controls };
 }
+
+/** A new process on the same disk. */
+export async function restartRuntime({ services, controls }, options = {}) {
+  await services.persistence.flush();
+  return startRuntime({ apiUrl: services.settings.apiUrl, disk: controls.disk, ...options });
+}

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSamplePack, createUuid, SAMPLE_TRAIL_ID } from '../../support/samplePack';
-import { startSampleBackend } from '../support/sampleBackend';
-import { pressButton, renderActiveWalk } from '../support/walkSteps';
+import { startSampleBackend } from '../support/backend';
+import { renderActiveWalk } from '../support/renderActiveWalk';
+import { pressButton } from '../support/screenSteps';
 
 async function pauseAfterFirstStop(server) {
   const runtime = await renderActiveWalk({ apiUrl: server.url });

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton, renderActiveWalk } from '../support/walkSteps';
+import { renderActiveWalk } from '../support/renderActiveWalk';
+import { pressButton } from '../support/screenSteps';
 
 test('a stop shows what to look for, its text, its chapter and its letter', async () => {
   const { tickStops } = await renderActiveWalk();

@@ -1,9 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { FakeMapView } from '../support/FakeMapView';
 import { getOverlay } from '../support/mapQueries';
+import { renderActiveWalk } from '../support/renderActiveWalk';
 import { renderRuntime } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 import { mockSystemBack } from '../support/systemBack';
-import { pressButton, renderActiveWalk } from '../support/walkSteps';
 import { attachHarness } from '../walks/walkHarness';
 
 afterEach(() => jest.restoreAllMocks());

@@ -21,13 +21,6 @@ function waitForWrites() {
   return new Promise(setImmediate);
 }
 
-function createFixtureDisk() {
-  const disk = createFakeDisk();
-  for (const [key, record] of Object.entries(walkRecords))
-    disk.records.set(key, JSON.stringify(record));
-  return disk;
-}
-
 describe('restarting', () => {
   test('a walk that was active opens paused, with its ticks, silent and untracked', async () => {
     const walk = await startSampleWalk();
@@ -154,14 +147,16 @@ describe('storage', () => {
   });
 
   test('version 1 records open', async () => {
-    const state = (await startRuntime({ disk: createFixtureDisk() })).store.getState();
+    const state = (
+      await startRuntime({ disk: createFakeDisk({ records: walkRecords }) })
+    ).store.getState();
 
     expect(selectWalks(state)).toEqual([FIXTURE_WALK]);
     expect([selectIsMuted(state), selectIsPocketMode(state)]).toEqual([true, false]);
   });
 
   test('a corrupt walk does not stop the others from opening', async () => {
-    const disk = createFixtureDisk();
+    const disk = createFakeDisk({ records: walkRecords });
     disk.records.set('walk:truncated', '{"version":1,"val');
     disk.records.set('walk:invalid', '{"version":1,"value":{"id":7}}');
 

@@ -1,5 +1,5 @@
 import { createSamplePack, SAMPLE_TRAIL_ID } from '../../support/samplePack';
-import { sendJson, startHttpServer } from './httpServer';
+import { sendJson, startHttpServer } from '../support/httpServer';
 
 /**
  * Serves the sample trail and its pack. `faults` maps a file's path to a handler that answers in its

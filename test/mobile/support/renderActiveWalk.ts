@@ -1,20 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { createUuid, SAMPLE_TRAIL_ID } from '../../support/samplePack';
 import { installPack } from './installPack';
 import { renderRuntime } from './renderApp';
+import { pressButton } from './screenSteps';
 import { startRuntime } from './startRuntime';
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function openTab(name) {
-  await fireEventAsync.press(await screen.findByLabelText(new RegExp(`^${name}, tab`)));
-}
-
-export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Renders the app during an active walk of the sample trail, which opens it on Walk. */
 export async function renderActiveWalk(runtimeOptions = {}, packOptions = {}) {
