@@ -1,27 +1,23 @@
+import { resolveArgumentPath } from '@glimmerlane/server/commands/resolveArgumentPath';
+import { describeError } from '@glimmerlane/server/describeError';
 import { open } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseRecordedWalk } from './parseRecordedWalk';
 import { replayWalk } from './replayWalk';
 import type { RecordedWalk } from './replayWalk';
 
 const USAGE = 'Usage: npm run replay -- FILE (one JSON walk per line; see docs/guidance.md)';
 
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
 function parseLine(line: string, lineNumber: number): RecordedWalk {
   try {
     return parseRecordedWalk(line);
   } catch (error) {
     const hint = error instanceof SyntaxError ? '. Each line must be one whole walk, in UTF-8' : '';
-    throw new Error(`line ${lineNumber}: ${getErrorMessage(error)}${hint}`);
+    throw new Error(`line ${lineNumber}: ${describeError(error).message}${hint}`);
   }
 }
 
 async function replayFile(filePath: string): Promise<void> {
-  // npm runs scripts in the project's root, and INIT_CWD is where the user ran npm.
-  const file = await open(resolve(process.env.INIT_CWD ?? '.', filePath));
+  const file = await open(resolveArgumentPath(filePath));
   let lineNumber = 0;
   let walkCount = 0;
   for await (const rawLine of file.readLines()) {
@@ -39,7 +35,7 @@ const commandArguments = process.argv.slice(2);
 if (commandArguments.length === 1 && !commandArguments[0].startsWith('-')) {
   const [filePath] = commandArguments;
   await replayFile(filePath).catch((error: unknown) => {
-    console.error(`Cannot replay ${filePath}: ${getErrorMessage(error)}`);
+    console.error(`Cannot replay ${filePath}: ${describeError(error).message}`);
     process.exitCode = 1;
   });
 } else {

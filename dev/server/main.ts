@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { resolveArgumentPath } from '@glimmerlane/server/commands/resolveArgumentPath';
 import { parseArgs } from 'node:util';
 import { importMap } from '@glimmerlane/server/maps/importMap';
 import { startServer } from '@glimmerlane/server/startServer';
@@ -25,8 +25,7 @@ async function shutDown(exitCode: number): Promise<void> {
 
 async function importArea(server: RunningServer, mapFile: string): Promise<void> {
   console.log(`Importing ${mapFile}`);
-  // npm runs scripts in the project's root, and sets INIT_CWD to where the command was typed.
-  const filePath = resolve(process.env.INIT_CWD ?? '.', mapFile);
+  const filePath = resolveArgumentPath(mapFile);
   const { streetCount } = await importMap(server.pool, filePath).catch((cause: Error) => {
     throw new Error(`Could not import ${mapFile}: ${cause.message}`, { cause });
   });

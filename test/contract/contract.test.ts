@@ -1,7 +1,8 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { afterAll, describe } from 'vitest';
 import { startMemoryServer } from '../memoryServer/startMemoryServer';
 import { createFakeSpeech } from '../support/fakeSpeech';
-import { createClient, registerUser } from '../support/testClient';
+import { registerUser } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 import { describeAccounts } from './suites/accounts';
 import { describeClaims } from './suites/claims';
@@ -21,7 +22,7 @@ for (const [name, { url, sentMail, close }] of Object.entries(servers)) {
   const context = {
     url,
     sentMail,
-    visitor: createClient(url),
+    visitor: connectApi(url),
     walker: await registerUser(url),
     organiser: await registerUser(url),
   };

@@ -1,5 +1,6 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { createSamplePack, SAMPLE_TRAIL_ID } from '../support/samplePack';
-import { createClient, createPublishedTrail, registerUser } from '../support/testClient';
+import { createPublishedTrail, registerUser } from '../support/testClient';
 import { startBackend } from './support/backend';
 
 let server;
@@ -13,7 +14,7 @@ test('the in-memory server serves a ready-made pack', async () => {
 
   server.publishPack(sample);
 
-  expect(await createClient(server.url).getPack(SAMPLE_TRAIL_ID)).toEqual(sample.pack);
+  expect(await connectApi(server.url).getPack(SAMPLE_TRAIL_ID)).toEqual(sample.pack);
 });
 
 test('the in-memory server routes and publishes a draft under Jest', async () => {
@@ -34,7 +35,7 @@ test.each([
 });
 
 test('a fault with a count ends by itself', async () => {
-  const client = createClient(server.url);
+  const client = connectApi(server.url);
   server.addFault({ refuse: 'unavailable', count: 1 });
 
   await expect(client.getCoverage()).rejects.toThrow();

@@ -1,5 +1,5 @@
+import { publishAndWait } from '@glimmerlane/dev/server/publishTrail';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { toLatLng } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
@@ -8,7 +8,6 @@ import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import type { ApiClient } from '@glimmerlane/mobile/src/api/ApiClient';
 import { createUuid, sampleProjection } from './samplePack';
 
-const PUBLISH_POLL_INTERVAL_MS = 25;
 /** Beside three of `SAMPLE_TOWN`'s streets. */
 const STOP_POINTS: Point[] = [
   [60, 12],
@@ -16,12 +15,10 @@ const STOP_POINTS: Point[] = [
   [120, 212],
 ];
 
-export const createClient = connectApi;
-
 export async function registerUser(apiUrl: string) {
   const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
-  const { token } = await createClient(apiUrl).register({ ...credentials, displayName: 'Holly' });
-  return { ...createClient(apiUrl, token), credentials, token };
+  const { token } = await connectApi(apiUrl).register({ ...credentials, displayName: 'Holly' });
+  return { ...connectApi(apiUrl, token), credentials, token };
 }
 export type TestUser = Awaited<ReturnType<typeof registerUser>>;
 
@@ -63,27 +60,9 @@ export async function createRoutedTrail(owner: ApiClient, overrides = {}) {
   return owner.generateRoute(id);
 }
 
-/** Resolves with the draft once its publish job has ended, in success or failure. */
-export async function waitForPublishJob(owner: ApiClient, trailId: string) {
-  for (;;) {
-    const draft = await owner.getDraft(trailId);
-    if (draft.publishJob?.state !== 'building') return draft;
-    await setTimeout(PUBLISH_POLL_INTERVAL_MS);
-  }
-}
-
-export async function publishAndWait(owner: ApiClient, trailId: string) {
-  await owner.publishTrail(trailId);
-  return waitForPublishJob(owner, trailId);
-}
-
 export async function createPublishedTrail(owner: ApiClient, overrides = {}) {
   const { id } = await createRoutedTrail(owner, overrides);
-  const draft = await publishAndWait(owner, id);
-  if (draft.status !== 'published') {
-    throw new Error(`Publishing ${id} failed: ${draft.publishJob?.failureMessage}`);
-  }
-  return draft;
+  return publishAndWait(owner, id);
 }
 
 /** A valid claim for the trail's published version. */

@@ -1,10 +1,10 @@
-import { resolve } from 'node:path';
 import { pino } from 'pino';
 import { migrateDatabase } from '../database/migrate';
 import { createPool } from '../database/pool';
 import { importMap } from '../maps/importMap';
 import type { ImportProgress } from '../maps/importMap';
 import { describeStartupFailure } from '../startupAdvice';
+import { resolveArgumentPath } from './resolveArgumentPath';
 
 const PROGRESS_STEP_PERCENT = 10;
 
@@ -47,8 +47,7 @@ if (!process.env.DATABASE_URL) {
   process.exit(2);
 }
 
-// npm runs scripts in the project's root, and sets INIT_CWD to where the command was typed.
-const filePath = resolve(process.env.INIT_CWD ?? '.', fileArguments[0]);
+const filePath = resolveArgumentPath(fileArguments[0]);
 await runImport(process.env.DATABASE_URL, filePath).catch(error => {
   console.error(`Could not import ${fileArguments[0]}: ${describeStartupFailure(error)}`);
   process.exitCode = 1;

@@ -1,3 +1,4 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { randomUUID } from 'node:crypto';
 import { jwtDecode } from 'jwt-decode';
 import { expect, test } from 'vitest';
@@ -6,7 +7,6 @@ import { requestResetCode } from '../../support/resetCode';
 import { uploadSamplePhoto } from '../../support/samplePhoto';
 import {
   createClaimInput,
-  createClient,
   createPublishedTrail,
   createRoutedTrail,
   registerUser,
@@ -27,7 +27,7 @@ export function describeAccounts(context: ContractContext) {
   test('signing in gives a token with the account as its subject and an expiry', async () => {
     const { token } = await visitor.logIn(walker.credentials);
 
-    const account = await createClient(url, token).getAccount();
+    const account = await connectApi(url, token).getAccount();
     expect(account).toMatchObject({ id: jwtDecode(token).sub, email: walker.credentials.email });
     expect(jwtDecode(token).exp).toBeGreaterThan(Date.now() / 1000);
   });

@@ -1,13 +1,9 @@
+import { publishAndWait } from '@glimmerlane/dev/server/publishTrail';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { createUuid } from '../../support/samplePack';
-import {
-  createClaimInput,
-  createDraftInput,
-  createPublishedTrail,
-  publishAndWait,
-} from '../../support/testClient';
+import { createClaimInput, createDraftInput, createPublishedTrail } from '../../support/testClient';
 import type { ContractContext } from '../ContractContext';
 
 export async function describeClaims({ visitor, organiser }: ContractContext) {

@@ -1,3 +1,4 @@
+import { publishAndWait, waitForPublishJob } from '@glimmerlane/dev/server/publishTrail';
 import { expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { sendRequest } from '../../support/sendRequest';
@@ -7,8 +8,6 @@ import {
   createRoutedTrail,
   createStops,
   createTrailId,
-  publishAndWait,
-  waitForPublishJob,
 } from '../../support/testClient';
 import type { ContractContext } from '../ContractContext';
 

@@ -1,9 +1,10 @@
 import { trailDetailSchema, trailSummarySchema } from '@glimmerlane/core/model/trail';
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { expect, test } from 'vitest';
 import { expectPackIntact } from '../../support/expectPackIntact';
 import { expectRefusal } from '../../support/expectRefusal';
 import { sendRequest } from '../../support/sendRequest';
-import { createClient, createPublishedTrail } from '../../support/testClient';
+import { createPublishedTrail } from '../../support/testClient';
 import type { ContractContext } from '../ContractContext';
 
 export async function describeTrails({ url, visitor, organiser }: ContractContext) {
@@ -76,6 +77,6 @@ export async function describeTrails({ url, visitor, organiser }: ContractContex
   });
 
   test('an invalid token does not block a download', async () => {
-    expect((await createClient(url, 'invalid').getPack(trail.id)).magicWord).toBe('JOY');
+    expect((await connectApi(url, 'invalid').getPack(trail.id)).magicWord).toBe('JOY');
   });
 }

@@ -1,14 +1,15 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { MAX_RESET_ATTEMPT_COUNT } from '@glimmerlane/server/accounts/resetCodes';
 import { afterAll, expect, test } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
 import { requestResetCode } from '../../support/resetCode';
-import { createClient, registerUser } from '../../support/testClient';
+import { registerUser } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const visitor = createClient(server.url);
+const visitor = connectApi(server.url);
 
 async function beginReset() {
   const { email } = (await registerUser(server.url)).credentials;

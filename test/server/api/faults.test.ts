@@ -1,3 +1,4 @@
+import { publishAndWait, waitForPublishJob } from '@glimmerlane/dev/server/publishTrail';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { dropDatabase } from '@glimmerlane/dev/server/localDatabase';
@@ -8,12 +9,7 @@ import { createFakeSpeech } from '../../support/fakeSpeech';
 import { watchNewFiles } from '../../support/newFiles';
 import { uploadSamplePhoto } from '../../support/samplePhoto';
 import { sendRequest } from '../../support/sendRequest';
-import {
-  createClaimInput,
-  createPublishedTrail,
-  publishAndWait,
-  registerUser,
-} from '../../support/testClient';
+import { createClaimInput, createPublishedTrail, registerUser } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';
 
 const server = await startTestServer({ speech: createFakeSpeech() });
@@ -62,7 +58,9 @@ test('a publish on a full disk reports it and succeeds once there is space', asy
   await user.saveDraft(draft.id, draft);
   const fullDisk = simulateFullDisk();
 
-  expect(await publishAndWait(user, draft.id)).toMatchObject({
+  await user.publishTrail(draft.id);
+
+  expect(await waitForPublishJob(user, draft.id)).toMatchObject({
     packVersion: 1,
     publishJob: { failureMessage: expect.stringContaining('storage space') },
   });

@@ -1,3 +1,4 @@
+import { publishAndWait } from '@glimmerlane/dev/server/publishTrail';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -15,7 +16,6 @@ import {
   createDraftInput,
   createPublishedTrail,
   createStops,
-  publishAndWait,
   registerUser,
 } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';

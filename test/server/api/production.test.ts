@@ -1,3 +1,5 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
+import { waitForPublishJob } from '@glimmerlane/dev/server/publishTrail';
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -8,13 +10,7 @@ import { expectPackIntact } from '../../support/expectPackIntact';
 import { expectRefusal } from '../../support/expectRefusal';
 import { buildServer, SERVER_MAIN_PATH, startServerProcess } from '../../support/serverProcess';
 import { shareSpeechCache } from '../../support/speechCache';
-import {
-  createClient,
-  createRoutedTrail,
-  createStops,
-  registerUser,
-  waitForPublishJob,
-} from '../../support/testClient';
+import { createRoutedTrail, createStops, registerUser } from '../../support/testClient';
 import { createTestStorage } from '../../support/testServer';
 
 await buildServer();
@@ -89,7 +85,7 @@ test('a reset code is sent through SMTP_URL and is not logged', async () => {
 });
 
 test('without SMTP_URL, a reset request says that no code can be sent', async () => {
-  const client = createClient((await startProcess()).url);
+  const client = connectApi((await startProcess()).url);
 
   await expectRefusal(
     client.requestPasswordReset({ email: 'ivy@example.com' }),
@@ -122,7 +118,7 @@ test.for(['SIGKILL', 'SIGTERM'] as const)(
     await firstServer.stop(signal);
 
     const { url } = await startProcess();
-    await waitForPublishJob(createClient(url, user.token), id);
+    await waitForPublishJob(connectApi(url, user.token), id);
     expect(await getJob()).toEqual({ state: 'succeeded', attempt_count: 2 });
     await expectPackIntact(url, id);
   },

@@ -1,3 +1,4 @@
+import { publishAndWait, waitForPublishJob } from '@glimmerlane/dev/server/publishTrail';
 import { MAX_ATTEMPT_COUNT } from '@glimmerlane/server/publishing/runPublishJob';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { expectRefusal } from '../../support/expectRefusal';
@@ -6,9 +7,7 @@ import {
   createDraftInput,
   createPublishedTrail,
   createRoutedTrail,
-  publishAndWait,
   registerUser,
-  waitForPublishJob,
 } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';
 
@@ -118,7 +117,8 @@ test('a failed build is reported without its internals and leaves the old versio
   const { id } = await createPublishedTrail(user);
   vi.spyOn(speech, 'synthesize').mockRejectedValue(new Error('/internal/path'));
 
-  const { publishJob } = await publishAndWait(user, id);
+  await user.publishTrail(id);
+  const { publishJob } = await waitForPublishJob(user, id);
 
   expect(publishJob?.state).toBe('failed');
   expect(publishJob?.failureMessage).not.toContain('/internal/path');
@@ -130,7 +130,9 @@ test('a failure that the organiser can fix names its cause', async () => {
   draft.guideLines[0].text = '🎄';
   await user.saveDraft(draft.id, draft);
 
-  expect((await publishAndWait(user, draft.id)).publishJob?.failureMessage).toContain('🎄');
+  await user.publishTrail(draft.id);
+
+  expect((await waitForPublishJob(user, draft.id)).publishJob?.failureMessage).toContain('🎄');
 });
 
 test('a build that is interrupted too often fails', async () => {

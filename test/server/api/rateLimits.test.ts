@@ -1,3 +1,4 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import { randomUUID } from 'node:crypto';
 import { createRateLimiter, RATE_LIMITS } from '@glimmerlane/server/middleware/rateLimiter';
 import { startServer } from '@glimmerlane/server/startServer';
@@ -8,7 +9,6 @@ import { requestResetCode } from '../../support/resetCode';
 import { sendRequest } from '../../support/sendRequest';
 import {
   createClaimInput,
-  createClient,
   createDraftInput,
   createPublishedTrail,
   createTrailId,
@@ -95,7 +95,7 @@ test('the limit on new trails does not block saving an existing one', async () =
 test('a limit holds on every server that shares the database', async () => {
   await lockOutUser();
 
-  await expectRefusal(createClient(proxiedServer.url).logIn(user.credentials), 'rate_limited');
+  await expectRefusal(connectApi(proxiedServer.url).logIn(user.credentials), 'rate_limited');
 });
 
 test('a limit ends with its window', async () => {

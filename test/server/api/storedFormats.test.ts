@@ -1,3 +1,5 @@
+import { connectApi } from '@glimmerlane/dev/server/connectApi';
+import { publishAndWait } from '@glimmerlane/dev/server/publishTrail';
 import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,7 +12,7 @@ import { createFakeSpeech } from '../../support/fakeSpeech';
 import { requestResetCode } from '../../support/resetCode';
 import { createUuid } from '../../support/samplePack';
 import { sendRequest } from '../../support/sendRequest';
-import { createClaimInput, createClient, publishAndWait } from '../../support/testClient';
+import { createClaimInput } from '../../support/testClient';
 import { createEmptyDatabase, silentLogger } from '../../support/testDatabase';
 import { createTestSettings } from '../../support/testServer';
 
@@ -39,12 +41,12 @@ afterAll(async () => {
 
 // The fixture's password was random and is not recorded.
 const code = await requestResetCode({ url: server.url, sentMail: mailer.messages }, EMAIL);
-const { token } = await createClient(server.url).resetPassword({
+const { token } = await connectApi(server.url).resetPassword({
   email: EMAIL,
   code,
   password: 'a new password',
 });
-const user = createClient(server.url, token);
+const user = connectApi(server.url, token);
 
 describe('a version 1 database and media directory', () => {
   test('list their trail', async () => {

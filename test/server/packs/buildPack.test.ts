@@ -1,3 +1,4 @@
+import { waitForPublishJob } from '@glimmerlane/dev/server/publishTrail';
 import { hash } from 'node:crypto';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import { GUIDES, STOCK_LINE_KEYS } from '@glimmerlane/core/model/guide';
@@ -10,7 +11,6 @@ import {
   createDraftInput,
   createPublishedTrail,
   createStops,
-  publishAndWait,
   registerUser,
 } from '../../support/testClient';
 import type { TestUser } from '../../support/testClient';
@@ -31,7 +31,8 @@ async function fetchFile(url: string) {
 async function republishWithFirstLine(trail: TrailDraft, text: string) {
   const guideLines = trail.guideLines.with(0, { ...trail.guideLines[0], text });
   await owner.saveDraft(trail.id, createDraftInput({ guideLines }));
-  return publishAndWait(owner, trail.id);
+  await owner.publishTrail(trail.id);
+  return waitForPublishJob(owner, trail.id);
 }
 
 beforeAll(async () => {
