@@ -1,19 +1,14 @@
 import { publishAndWait } from '@glimmerlane/dev/server/publishTrail';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { toLatLng } from '@glimmerlane/core/geo/projection';
-import type { Point } from '@glimmerlane/core/geo/projection';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
 import { encodeCode, TRAIL_ID_LENGTH } from '@glimmerlane/core/model/ids';
 import { connectApi } from '@glimmerlane/dev/server/connectApi';
 import type { ApiClient } from '@glimmerlane/mobile/src/api/ApiClient';
 import { createUuid, sampleProjection } from './samplePack';
+import { SAMPLE_HOUSE_POINTS } from './sampleTown';
 
-/** Beside three of `SAMPLE_TOWN`'s streets. */
-const STOP_POINTS: Point[] = [
-  [60, 12],
-  [212, 80],
-  [120, 212],
-];
+const STOP_POINTS = SAMPLE_HOUSE_POINTS.slice(0, 3);
 
 export async function registerUser(apiUrl: string) {
   const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };

@@ -7,7 +7,8 @@ import { importMap } from '@glimmerlane/server/maps/importMap';
 import type { Settings } from '@glimmerlane/server/settings';
 import { startServer } from '@glimmerlane/server/startServer';
 import type { ServerDependencies } from '@glimmerlane/server/startServer';
-import { createSampleOsmText, SAMPLE_TOWN } from './sampleStreets';
+import { createSampleOsmText } from './sampleOsm';
+import { SAMPLE_TOWN } from './sampleTown';
 import { createTestDatabase, silentLogger } from './testDatabase';
 
 export function createTestSettings(databaseUrl: string, mediaDirectory: string): Settings {

@@ -53,14 +53,13 @@ export const stopSnapSchema = z.object({
 });
 export type StopSnap = z.infer<typeof stopSnapSchema>;
 
-export const publishJobSchema = z.object({
+const publishJobSchema = z.object({
   state: z.enum(['building', 'succeeded', 'failed']),
   packVersion: z.int(),
   /** From 0 to 1. */
   progress: z.number(),
   failureMessage: z.string().nullable(),
 });
-export type PublishJob = z.infer<typeof publishJobSchema>;
 
 /** The owner's working copy of a trail. */
 export const trailDraftSchema = draftInputSchema.omit({ baseRevision: true }).extend({

@@ -10,7 +10,7 @@ export type Guide = z.infer<typeof guideSchema>;
 export const triggerTypeSchema = z.enum(['turn', 'approachStop', 'busyRoad', 'finish']);
 export type TriggerType = z.infer<typeof triggerTypeSchema>;
 
-export const TURN_DIRECTIONS = [
+const TURN_DIRECTIONS = [
   'straight',
   'slightLeft',
   'left',

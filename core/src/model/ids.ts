@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Crockford base 32. */
-export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const TRAIL_ID_LENGTH = 8;
 export const CLAIM_CODE_LENGTH = 6;
 const MAX_TYPED_CODE_LENGTH = 100;

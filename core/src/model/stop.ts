@@ -27,7 +27,6 @@ export type Stop = z.infer<typeof stopSchema>;
 
 /** `atRouteM` is null until a route through this stop has been generated. */
 export const draftStopSchema = stopSchema.extend({ atRouteM: z.number().nullable() });
-export type DraftStop = z.infer<typeof draftStopSchema>;
 
 export const packStopSchema = stopSchema.extend({
   atRouteM: z.number(),

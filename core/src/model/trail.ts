@@ -8,7 +8,6 @@ import { createTextSchema } from './text';
 
 export const TRAIL_KINDS = ['organiser', 'household', 'business'] as const;
 export const trailKindSchema = z.enum(TRAIL_KINDS);
-export type TrailKind = z.infer<typeof trailKindSchema>;
 
 export const votingStateSchema = z.enum(['notStarted', 'open', 'closed']);
 export type VotingState = z.infer<typeof votingStateSchema>;

@@ -1,6 +1,6 @@
 import { trailIdSchema } from '../model/ids';
 
-export const TRAIL_LINK_PREFIX = 'trail:';
+const TRAIL_LINK_PREFIX = 'trail:';
 
 /** The content of a poster's QR code. */
 export function formatTrailLink(trailId: string): string {

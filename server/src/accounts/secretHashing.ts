@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 /** OWASP's parameters for Argon2id, the library's default algorithm. */
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
-// Hashing shares libuv's four threads with file reads, so a rush of sign-ins must not take them all.
+// Hashing shares libuv's four threads with file reads, so a burst of sign-ins must not take them all.
 const limitConcurrency = pLimit(2);
 
 /** Hashes a password or a reset code. */

@@ -3,7 +3,7 @@ import { buildStreetGraph } from '@glimmerlane/core/routing/streetGraph';
 import type { StreetGraph } from '@glimmerlane/core/routing/streetGraph';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../database/pool';
-import { getMapRevision } from '../queries/places';
+import { getMapRevision } from '../queries/mapAreas';
 import { listStreetWays } from '../queries/streets';
 import { listCorridorBoxes } from './corridor';
 

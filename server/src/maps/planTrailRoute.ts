@@ -9,7 +9,7 @@ import {
   NoRouteError,
 } from '@glimmerlane/core/routing/routeErrors';
 import type { Queryable } from '../database/pool';
-import { isInImportedArea } from '../queries/places';
+import { isInImportedArea } from '../queries/mapAreas';
 import { listAddressStreets } from '../queries/streets';
 import { loadStreetGraph } from './loadStreetGraph';
 

@@ -3,12 +3,8 @@ import type { ErrorBody } from '@glimmerlane/core/model/errors';
 import { createRefusal } from '@glimmerlane/core/rules/refusals';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import {
-  describeError,
-  isDeletedUserError,
-  isDiskFullError,
-  isTransientDatabaseError,
-} from '../describeError';
+import { describeError } from '../describeError';
+import { isDeletedUserError, isDiskFullError, isTransientDatabaseError } from '../errorKinds';
 import { RateLimitError } from './rateLimiter';
 
 export function refuseUnknownRoute(): never {

@@ -85,7 +85,7 @@ export function createRateLimiter(pool: pg.Pool, secret: string): RateLimiter {
   return {
     async consume(action, request, subject) {
       const { windowS, perSubject, perAddress } = RATE_LIMITS[action];
-      // The subject is first, so that one blocked client cannot use up its neighbours' allowance.
+      // The subject is first, so that one blocked client cannot use up its address's limit.
       await countAttempt(createKey(action, 'subject', subject), perSubject, windowS);
       await countAttempt(createKey(action, 'address', getAddressKey(request)), perAddress, windowS);
     },

@@ -42,7 +42,7 @@ function assertLinesSpeakable(speech: SpeechService, guideLines: GuideLine[]): v
 }
 
 /** A chapter with no speakable text gets no clip, so the app does not offer to read it aloud. */
-function listChapters(
+function listChapterUtterances(
   speech: SpeechService,
   draft: TrailDraft,
 ): (Utterance & { stopId: string })[] {
@@ -61,7 +61,7 @@ export async function buildPackAudio(
 ): Promise<PackAudio> {
   assertLinesSpeakable(speech, draft.guideLines);
   const stockUtterances = GUIDES.flatMap(listStockLines);
-  const chapters = listChapters(speech, draft);
+  const chapters = listChapterUtterances(speech, draft);
   const totalLength = [...draft.guideLines, ...stockUtterances, ...chapters].reduce(
     (sum, { text }) => sum + text.length,
     0,
@@ -90,7 +90,9 @@ export async function buildPackAudio(
       attachClips(stockUtterances),
       attachClips(chapters),
     ]);
-    const files = [...filesByPath.values()].sort((a, b) => a.path.localeCompare(b.path));
+    const files = [...filesByPath.values()].sort((first, second) =>
+      first.path.localeCompare(second.path),
+    );
     return { guideLines, stockLines, chapterClips, files };
   } finally {
     // After a failure, the remaining clips are not synthesised.

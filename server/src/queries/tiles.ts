@@ -6,7 +6,7 @@ import type { TileCoordinates } from '../maps/tileGrid';
 /** The map magnifies the highest zoom's tiles, so only they need the finer grid. */
 const MAX_ZOOM_EXTENT = 4096;
 const LOWER_ZOOM_EXTENT = 2048;
-const BUFFER_SHARE = 1 / 64;
+const BUFFER_FRACTION = 1 / 64;
 /** Bounds the work for one tile; buildings are dropped first, then other minor features. */
 const MAX_FEATURE_COUNT = 20_000;
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
@@ -51,7 +51,7 @@ export async function renderTile(
      ) feature
      GROUP BY layer
      ORDER BY layer`,
-    [z, x, y, BUFFER_SHARE, MAX_FEATURE_COUNT, extent, buildingBounds],
+    [z, x, y, BUFFER_FRACTION, MAX_FEATURE_COUNT, extent, buildingBounds],
   );
   return {
     content: Buffer.concat(rows.map(row => row.content)),

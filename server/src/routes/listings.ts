@@ -3,7 +3,8 @@ import type { Coverage, SearchResults } from '@glimmerlane/core/model/trail';
 import { parseInput } from '@glimmerlane/core/rules/parseInput';
 import { Router } from 'express';
 import { getListingBounds, getTrailListJson, searchTrails } from '../queries/listings';
-import { getMapBounds, searchPlaces } from '../queries/places';
+import { getMapBounds } from '../queries/mapAreas';
+import { searchPlaces } from '../queries/places';
 import type { Services } from '../services';
 
 export function createListingsRouter({ pool }: Services): Router {

@@ -36,7 +36,7 @@ async function loadProgram(): Promise<FliteProgram> {
   const initialMemory = new Uint8Array(exports.memory.buffer).slice();
 
   return programArguments => {
-    // Restoring the memory resets the program in a tenth of the time that a new instance takes.
+    // Restoring the memory resets the program much faster than creating a new instance.
     new Uint8Array(exports.memory.buffer).fill(0, initialMemory.length).set(initialMemory);
     const outputFile = new File([]);
     const standardStreams = Array.from({ length: 3 }, () => new OpenFile(new File([])));

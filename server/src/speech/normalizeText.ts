@@ -37,14 +37,14 @@ function normalizePunctuation(text: string): string {
     .replace(/\bho(?:[\s-]+ho\b)+/gi, match => match.split(/[\s-]+/).join(', '));
 }
 
-function wordPrice(symbol: string, units: string, hundredths = '00'): string {
+function spellPrice(symbol: string, units: string, hundredths = '00'): string {
   const currency = symbol === '£' ? 'pound' : 'dollar';
   return `${units} ${currency}${units === '1' ? '' : 's'} ${hundredths === '00' ? '' : hundredths}`;
 }
 
 function expandNumbers(text: string): string {
   return text
-    .replace(PRICE_PATTERN, (_, symbol, units, hundredths) => wordPrice(symbol, units, hundredths))
+    .replace(PRICE_PATTERN, (_, symbol, units, hundredths) => spellPrice(symbol, units, hundredths))
     .replace(/(?:\bNo\.?\s?|#)(?=\d)/g, 'number ')
     .replace(/(\d)\s?km\b/g, '$1 kilometers')
     .replace(/(\d)\s?m\b/g, '$1 meters')

@@ -1,6 +1,6 @@
 import type { LngLat } from '@glimmerlane/core/model/geometry';
 import type { Queryable } from '@glimmerlane/server/database/pool';
-import { getMapBounds } from '@glimmerlane/server/queries/places';
+import { getMapBounds } from '@glimmerlane/server/queries/mapAreas';
 
 /** Several ways can share a nearest building. */
 const WAYS_PER_HOUSE = 10;

@@ -1,6 +1,7 @@
 import type { Point } from '@glimmerlane/core/geo/projection';
 import { describe, expect, test } from 'vitest';
-import { createStreet, SAMPLE_HOUSE_POINTS, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createStreet } from '../../support/sampleStreets';
+import { SAMPLE_HOUSE_POINTS, SAMPLE_TOWN } from '../../support/sampleTown';
 import { writeScript, writeTurnTexts } from './scripts';
 
 const WAYS = [

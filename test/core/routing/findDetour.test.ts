@@ -3,7 +3,8 @@ import { findDetour } from '@glimmerlane/core/routing/findDetour';
 import { expect, test } from 'vitest';
 import { listPoints } from '../../support/pathInspection';
 import { sampleProjection } from '../../support/samplePack';
-import { createSampleGraph, createWay, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createSampleGraph, createWay } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 
 function findDetourPoints(from: Point, targets: Point[], map = SAMPLE_TOWN) {
   const { unproject } = sampleProjection;

@@ -1,7 +1,8 @@
 import { createDetourPlanner } from '@glimmerlane/core/walk/detourPlanner';
 import { expect, test } from 'vitest';
 import { createBusyZone } from '../../support/samplePaths';
-import { createSampleGraph, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createSampleGraph } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { createTrail, startEngine } from './engineHarness';
 
 const TRAIL = createTrail('0,0 900,0', [800, 900], {

@@ -3,12 +3,8 @@ import { stopSchema } from '@glimmerlane/core/model/stop';
 import { listNextLegLines } from '@glimmerlane/core/walk/manualGuidance';
 import { expect, test } from 'vitest';
 import { createSamplePack, createUuid } from '../../support/samplePack';
-import {
-  planSampleRoute,
-  SAMPLE_HOUSE_POINTS,
-  SAMPLE_TOWN,
-  toSampleLocation,
-} from '../../support/sampleStreets';
+import { planSampleRoute, toSampleLocation } from '../../support/sampleStreets';
+import { SAMPLE_HOUSE_POINTS, SAMPLE_TOWN } from '../../support/sampleTown';
 
 test('after a tick, the next leg lists the turns and the stop of the chosen guide', () => {
   const walk = { guide: 'elf', visitedStopIds: [createUuid(1)], progressM: 60 } as const;

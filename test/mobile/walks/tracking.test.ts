@@ -1,7 +1,8 @@
 import { runSystemPrompt } from '@glimmerlane/mobile/src/state/device/runSystemPrompt';
 import { selectWalks } from '@glimmerlane/mobile/src/state/walks/walksSlice';
 import Toast from 'react-native-toast-message';
-import { createSampleGraphText, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createSampleGraphText } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { relaunchApp, startSampleWalk } from './walkHarness';
 
 afterEach(() => jest.useRealTimers());

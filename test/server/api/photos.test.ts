@@ -30,7 +30,7 @@ const user = await registerUser(server.url);
 const trail = await createPublishedTrail(user);
 const jpeg = await createSolidImage(800, 600).jpeg().toBuffer();
 
-async function download(path: string) {
+async function downloadImage(path: string) {
   return (await sendRequest(server.url, `GET ${path}`, user)).bytes;
 }
 
@@ -49,7 +49,7 @@ test.each(EXIF_ORIENTATIONS)(
 
     expect(photo).toMatchObject({ width: 96, height: 64 });
     for (const path of [photo.imageUrl, photo.thumbnailUrl]) {
-      const [topLeftRed] = await sharp(await download(path))
+      const [topLeftRed] = await sharp(await downloadImage(path))
         .raw()
         .toBuffer();
       expect(topLeftRed).toBeGreaterThan(200);
@@ -69,8 +69,8 @@ test('GPS tags are in no stored or served copy', async () => {
 
   const copies = [
     ...listNewFiles().map(path => readFileSync(path)),
-    await download(photo.imageUrl),
-    await download(photo.thumbnailUrl),
+    await downloadImage(photo.imageUrl),
+    await downloadImage(photo.thumbnailUrl),
   ];
   expect(copies).toHaveLength(4);
   for (const copy of copies) expect(await sharp(copy).metadata()).not.toHaveProperty('exif');
@@ -81,11 +81,11 @@ test('a large picture is served with a long edge of 2048 px and a smaller thumbn
 
   const photo = await uploadSamplePhoto(user, trail.id, { image });
 
-  expect(await sharp(await download(photo.imageUrl)).metadata()).toMatchObject({
+  expect(await sharp(await downloadImage(photo.imageUrl)).metadata()).toMatchObject({
     width: 1536,
     height: 2048,
   });
-  expect((await sharp(await download(photo.thumbnailUrl)).metadata()).height).toBe(480);
+  expect((await sharp(await downloadImage(photo.thumbnailUrl)).metadata()).height).toBe(480);
 });
 
 test.each([
@@ -95,7 +95,7 @@ test.each([
 ])('%s is served as an sRGB JPEG', async (_name, image) => {
   const photo = await uploadSamplePhoto(user, trail.id, { image });
 
-  expect(await sharp(await download(photo.imageUrl)).metadata()).toMatchObject({
+  expect(await sharp(await downloadImage(photo.imageUrl)).metadata()).toMatchObject({
     format: 'jpeg',
     space: 'srgb',
   });

@@ -8,7 +8,7 @@ import { listTiles } from '@glimmerlane/server/maps/tileGrid';
 import { describe, expect, test } from 'vitest';
 import { toSamplePoint } from '../../support/pathInspection';
 import { createUuid, sampleProjection } from '../../support/samplePack';
-import { SAMPLE_HOUSE_POINTS, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { SAMPLE_HOUSE_POINTS, SAMPLE_TOWN } from '../../support/sampleTown';
 import { createStops } from '../../support/testClient';
 import { decodeDrawnCharacters, decodeTileFeatures } from './decodeMapFiles';
 import { createMapDatabase } from './mapDatabase';

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
-import { createSampleOsmText, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createSampleOsmText } from '../../support/sampleOsm';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { createMapDatabase } from './mapDatabase';
 
 const { url, directory, writeMapFile } = await createMapDatabase();

@@ -1,12 +1,13 @@
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { Bounds } from '@glimmerlane/core/model/geometry';
 import { planTrailRoute } from '@glimmerlane/server/maps/planTrailRoute';
-import { getMapBounds } from '@glimmerlane/server/queries/places';
+import { getMapBounds } from '@glimmerlane/server/queries/mapAreas';
 import { listStreetWays } from '@glimmerlane/server/queries/streets';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listWayNames } from '../../support/pathInspection';
+import { createSampleOsmText } from '../../support/sampleOsm';
 import { sampleProjection } from '../../support/samplePack';
-import { createSampleOsmText, createStreet, createWay } from '../../support/sampleStreets';
+import { createStreet, createWay } from '../../support/sampleStreets';
 import type { SampleWay } from '../../support/sampleStreets';
 import { createStops } from '../../support/testClient';
 import { createMapDatabase } from './mapDatabase';

@@ -2,7 +2,9 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { importMap } from '@glimmerlane/server/maps/importMap';
 import { expect, test } from 'vitest';
-import { createSampleOsmText, createStreet, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createSampleOsmText } from '../../support/sampleOsm';
+import { createStreet } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { createMapDatabase } from './mapDatabase';
 import { createPbfBlocks } from './samplePbf';
 

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importMap } from '@glimmerlane/server/maps/importMap';
 import { afterAll } from 'vitest';
-import { createSampleOsmText } from '../../support/sampleStreets';
+import { createSampleOsmText } from '../../support/sampleOsm';
 import type { SampleMap } from '../../support/sampleStreets';
 import { createTestDatabase } from '../../support/testDatabase';
 

@@ -3,13 +3,9 @@ import { planTrailRoute } from '@glimmerlane/server/maps/planTrailRoute';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { listPoints, toSamplePoint } from '../../support/pathInspection';
 import { createUuid } from '../../support/samplePack';
-import {
-  createHouse,
-  createRectangle,
-  createStreet,
-  SAMPLE_TOWN,
-} from '../../support/sampleStreets';
+import { createHouse, createRectangle, createStreet } from '../../support/sampleStreets';
 import type { SampleMap } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { createStops } from '../../support/testClient';
 import { createMapDatabase } from './mapDatabase';
 

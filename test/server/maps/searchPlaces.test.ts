@@ -3,7 +3,8 @@ import { searchPlaces } from '@glimmerlane/server/queries/places';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toSamplePoint } from '../../support/pathInspection';
-import { createStreet, SAMPLE_TOWN } from '../../support/sampleStreets';
+import { createStreet } from '../../support/sampleStreets';
+import { SAMPLE_TOWN } from '../../support/sampleTown';
 import { createMapDatabase } from './mapDatabase';
 
 const { pool, importSample } = await createMapDatabase();

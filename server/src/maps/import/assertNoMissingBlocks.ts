@@ -2,7 +2,7 @@ import type pg from 'pg';
 import { MapFileError } from '../osm/MapFileError';
 
 /** OpenStreetMap holds a few stray nodes that nothing refers to. */
-const MAX_ORPHAN_NODE_SHARE = 0.001;
+const MAX_ORPHAN_NODE_FRACTION = 0.001;
 
 /**
  * PBF has no end marker, so a file cut between two blocks still parses. Its blocks hold nodes,
@@ -16,7 +16,7 @@ export async function assertNoMissingBlocks(client: pg.PoolClient): Promise<void
        FROM import_nodes
        LEFT JOIN (SELECT DISTINCT unnest(node_ids) AS id FROM import_ways) used USING (id)
      ) AS "hasOrphans"`,
-    [MAX_ORPHAN_NODE_SHARE],
+    [MAX_ORPHAN_NODE_FRACTION],
   );
   if (rows[0].hasOrphans) {
     throw new MapFileError(

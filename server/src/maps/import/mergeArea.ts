@@ -7,7 +7,7 @@ const MIN_AREA_WIDTH_AT_ZOOM_0 = 400_000;
 
 const COVERAGE_CELL_SIZE = 3000;
 const UNCOVERED_CELL_MIN_ABSENT_COUNT = 20;
-const UNCOVERED_CELL_MIN_ABSENT_SHARE = 0.75;
+const UNCOVERED_CELL_MIN_ABSENT_FRACTION = 0.75;
 
 /**
  * The extent of a file that declares none. Ways run on beyond an extract's edge, so this is the
@@ -61,7 +61,12 @@ export async function deleteRemovedFeatures(
      DELETE FROM map_features WHERE id IN (
        SELECT id FROM stored WHERE is_absent AND (cell_x, cell_y) IN (TABLE covered_cells)
      )`,
-    [bounds, COVERAGE_CELL_SIZE, UNCOVERED_CELL_MIN_ABSENT_COUNT, UNCOVERED_CELL_MIN_ABSENT_SHARE],
+    [
+      bounds,
+      COVERAGE_CELL_SIZE,
+      UNCOVERED_CELL_MIN_ABSENT_COUNT,
+      UNCOVERED_CELL_MIN_ABSENT_FRACTION,
+    ],
   );
   return rowCount ?? 0;
 }

@@ -23,7 +23,7 @@ async function readFileSize(filePath: string): Promise<number> {
   return stats.size;
 }
 
-/** Streams the file's elements. `fraction` is the share of its bytes read so far. */
+/** Streams the file's elements. `fraction` is the proportion of its bytes read so far. */
 export async function* readOsmFile(
   filePath: string,
 ): AsyncGenerator<OsmBatch & { fraction: number }> {
