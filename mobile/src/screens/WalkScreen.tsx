@@ -29,13 +29,14 @@ export function WalkScreen({ navigation, walk, pack }: WalkScreenProps<'Walk'>):
   const isHoldHandsCardVisible = useAppSelector(selectIsHoldHandsCardVisible);
   const [cameraMode, setCameraMode] = useState<CameraMode>('follow');
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [controlsHeight, setControlsHeight] = useState<number>(targetSizes.large);
+  const [holdHandsHeight, setHoldHandsHeight] = useState<number>(targetSizes.large);
   const [drawerHeight, setDrawerHeight] = useState(SHEET_HANDLE_HEIGHT + targetSizes.large);
   useWalkFlow(walk);
 
   const isActive = walk.state === 'active';
   const isFollowing = cameraMode === 'follow';
   const letters = getCollectedLetters(pack, walk.visitedStopIds);
+  const controlsHeight = isHoldHandsCardVisible ? holdHandsHeight : targetSizes.large;
   const mapPadding = useMemo(
     () => ({
       top: headerHeight,
@@ -73,13 +74,13 @@ export function WalkScreen({ navigation, walk, pack }: WalkScreenProps<'Walk'>):
           )}
           <WalkStatusPill walk={walk} />
         </View>
-        <View
-          style={[styles.floatingArea, { bottom: drawerHeight + spacing.sm }]}
-          onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
-        >
-          {isHoldHandsCardVisible ? (
-            <HoldHandsCard />
-          ) : (
+        <View style={[styles.floatingArea, { bottom: drawerHeight + spacing.sm }]}>
+          {isHoldHandsCardVisible && (
+            <View onLayout={event => setHoldHandsHeight(event.nativeEvent.layout.height)}>
+              <HoldHandsCard />
+            </View>
+          )}
+          {!isHoldHandsCardVisible && (
             <View style={styles.mapControls}>
               {letters.length > 0 && (
                 <LetterBadge

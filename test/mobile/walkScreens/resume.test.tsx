@@ -62,6 +62,19 @@ test('after a failed update the saved version can still be walked', async () => 
   expect(getWalk()).toMatchObject({ state: 'active', packVersion: 1 });
 });
 
+test('walking the saved version dismisses a failed update', async () => {
+  const { server } = await openUpdateOffer();
+  server.addFault({ fail: 'request' });
+  await pressButton('Update and resume');
+
+  await pressButton('Use the saved version');
+  await pressButton('Pause');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^The download stopped/)).toBeNull();
+});
+
 test('starting a left trail again offers to carry its ticks over', async () => {
   const { server } = await startSampleBackend();
   const { controls, visitStops } = await renderActiveWalk({ apiUrl: server.url });

@@ -30,6 +30,21 @@ test('a fix in the background reaches the map only on return to the foreground',
   expect(getOverlay('walker').data.features).not.toEqual([]);
 });
 
+test('the turn indicator says Now instead of 0 m', async () => {
+  const runtime = await renderActiveWalk();
+  await runtime.visitStops(1);
+  const { walkAlong } = attachHarness(runtime, runtime.walkId);
+
+  await act(async () =>
+    walkAlong([
+      [100, 0],
+      [199, 0],
+    ]),
+  );
+
+  expect(screen.getByLabelText('Turn left now')).toHaveTextContent(/Now$/);
+});
+
 test('the system Back keeps an active walk open', async () => {
   const pressSystemBack = mockSystemBack();
   const { getWalk } = await renderActiveWalk();

@@ -1,6 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { TrailSummary } from '@glimmerlane/core/model/trail';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { layout } from '../kit/layout';
 import { Row } from '../kit/Row';
 import { Sheet, SHEET_HANDLE_HEIGHT } from '../kit/Sheet';
 import { Touchable } from '../kit/Touchable';
+import { useSystemBack } from '../kit/useSystemBack';
 import { TrailRow } from '../trail/TrailRow';
 
 interface TrailSheetProps {
@@ -43,6 +45,7 @@ export function TrailSheet({
 }: TrailSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(
@@ -50,6 +53,7 @@ export function TrailSheet({
     [restingHeight],
   );
   const countKey = isTruncated ? 'explore.truncatedCount' : 'explore.trailCount';
+  useSystemBack(isFocused && isExpanded, () => sheetRef.current?.snapToIndex(SNAP_INDEXES.resting));
 
   return (
     <Sheet

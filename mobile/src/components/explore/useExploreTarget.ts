@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/hooks';
 import { useGetCoverageQuery } from '../../state/queries/trailQueries';
 import { createPointTarget } from '../map/camera/cameraTarget';
 import type { CameraTarget } from '../map/camera/cameraTarget';
+import { WORLD_BOUNDS } from '../map/camera/worldBounds';
 
 interface ExploreTarget {
   /** Null until it is known where the trails are. */
@@ -18,7 +19,6 @@ interface ExploreTarget {
   refetchCoverage(): void;
 }
 
-const WORLD_BOUNDS: Bounds = [-130, -40, 130, 70];
 const MAX_OVERVIEW_ZOOM = 16;
 /** Trail bounds enclose only the pins, and a route spreads round its pin. */
 const ROUTE_MARGIN_M = 200;

@@ -94,9 +94,7 @@ export function ElfArt({ eyes, isMouthOpen, areHandsRaised }: Expression): React
         strokeWidth={1.5}
         strokeLinecap="round"
       />
-      {areHandsRaised && (
-        <RaisedHands sleeveColor={DARK_GREEN} cuffColor="#FFFFFF" mittenColor={RED} />
-      )}
+      {areHandsRaised && <RaisedHands sleeveColor={DARK_GREEN} />}
     </G>
   );
 }

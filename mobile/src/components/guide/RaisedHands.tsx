@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { colors } from '../../theme/theme';
 
 interface RaisedHandsProps {
   sleeveColor: string;
-  cuffColor: string;
-  mittenColor: string;
 }
 
 /** Drawn in front of the guide and close to the face, so that a portrait's circle does not clip them. */
-export function RaisedHands({
-  sleeveColor,
-  cuffColor,
-  mittenColor,
-}: RaisedHandsProps): ReactElement {
+export function RaisedHands({ sleeveColor }: RaisedHandsProps): ReactElement {
   const arm = (
     <G>
       <Path
@@ -23,9 +18,9 @@ export function RaisedHands({
         strokeLinecap="round"
       />
       <G transform="translate(19 88) rotate(-22)">
-        <Ellipse cy={-11} rx={8.5} ry={10.5} fill={mittenColor} />
-        <Circle cx={8.5} cy={-8.5} r={4} fill={mittenColor} />
-        <Rect x={-9.5} y={-4} width={19} height={7.5} rx={3.75} fill={cuffColor} />
+        <Ellipse cy={-11} rx={8.5} ry={10.5} fill={colors.gold} />
+        <Circle cx={8.5} cy={-8.5} r={4} fill={colors.gold} />
+        <Rect x={-9.5} y={-4} width={19} height={7.5} rx={3.75} fill={colors.white} />
       </G>
     </G>
   );

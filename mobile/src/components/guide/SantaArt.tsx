@@ -88,9 +88,7 @@ export function SantaArt({ eyes, isMouthOpen, areHandsRaised }: Expression): Rea
       />
       <Circle cx={103.5} cy={47.5} r={8.5} fill={BEARD_SHADOW} />
       <Circle cx={104} cy={46.3} r={7.8} fill={FUR} />
-      {areHandsRaised && (
-        <RaisedHands sleeveColor={DARK_RED} cuffColor={FUR} mittenColor="#FFC94D" />
-      )}
+      {areHandsRaised && <RaisedHands sleeveColor={DARK_RED} />}
     </G>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -26,9 +27,14 @@ export function DialogContent({
   onDismiss,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.sm;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingVertical }]}
+      >
         <Card isFloating style={styles.card}>
           <AppText role="heading" variant="heading">
             {title}
@@ -55,7 +61,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl * 2,
   },
   card: { padding: spacing.xl, borderRadius: radii.sheet },
 });

@@ -8,11 +8,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: shows the pressed and disabled states. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -112,6 +112,11 @@ export function NewWalkActions({
           {t('walk.launch.downloaded')}
         </AppText>
       )}
+      {!readyPack && !isOnline && (
+        <AppText variant="caption" color="gold" isCentered>
+          {t('walk.launch.needsSignal')}
+        </AppText>
+      )}
       {isOfferingCarryOver && leftWalk && (
         <Dialog
           title={t('walk.launch.carryOverTitle')}

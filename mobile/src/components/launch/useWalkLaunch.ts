@@ -7,7 +7,7 @@ import { useStackNavigation } from '../../navigation/stack';
 import { selectIsForeground } from '../../state/device/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { downloadPack } from '../../state/packs/downloadPack';
-import { selectPackDownload } from '../../state/packs/packsSlice';
+import { downloadFailureDismissed, selectPackDownload } from '../../state/packs/packsSlice';
 import type { PackDownload } from '../../state/packs/packsSlice';
 import type { RootState } from '../../state/rootReducer';
 import { showErrorToast } from '../kit/showToast';
@@ -31,6 +31,7 @@ export function useWalkLaunch(trailId: string): WalkLaunch {
   const [isActivating, setIsActivating] = useState(false);
 
   async function launchWalk(activateWalk: () => Promise<string>): Promise<void> {
+    dispatch(downloadFailureDismissed(trailId));
     setIsActivating(true);
     try {
       openAboveTabs(navigation, 'Walk', { walkId: await activateWalk() });

@@ -12,6 +12,9 @@ import { MapCanvas } from './MapCanvas';
 import { createBusyZoneOverlay } from './overlays/busyZoneOverlay';
 import { createLitBuildingOverlay, createStopOverlays } from './overlays/stopOverlays';
 
+/** Keeps the stops clear of the Back button that floats over the top left corner. */
+const PADDING = { top: 0, bottom: 0, left: 44 };
+
 interface TrailPreviewMapProps {
   trail: Pick<TrailDetail, 'name' | 'routeGeometry' | 'stops' | 'busyZones'>;
   /** Supplies the basemap. Without it the basemap is the online one. */
@@ -49,6 +52,7 @@ export function TrailPreviewMap({ trail, pack, isTwinkling }: TrailPreviewMapPro
       basemap={basemap}
       overlays={[...groundOverlays, lightString.overlay, ...stopOverlays]}
       target={target}
+      padding={PADDING}
       isInteractive={false}
       onCameraChange={lightString.updateCamera}
     />

@@ -21,7 +21,9 @@ export function TrailCardHeader({
     <Row>
       {routeOutline && <RouteOutline coordinates={routeOutline} size={64} />}
       <View style={layout.fill}>
-        <AppText variant="heading">{name}</AppText>
+        <AppText variant="heading" numberOfLines={3}>
+          {name}
+        </AppText>
         <AppText variant="caption" color="quietText">
           {subtitle}
         </AppText>

@@ -17,7 +17,7 @@ import { layout } from '../kit/layout';
 import { ProgressBar } from '../kit/ProgressBar';
 import { Row } from '../kit/Row';
 import { ResumeWalkActions } from '../launch/ResumeWalkActions';
-import { formatLetters } from '../word/letterText';
+import { formatLetterSummary } from '../word/letterText';
 import { DeleteWalkButton } from './DeleteWalkButton';
 import { TrailCardHeader } from './TrailCardHeader';
 
@@ -30,7 +30,7 @@ function WalkProgress({ walk, pack }: WalkProps): ReactElement {
       <Row isWrapping style={styles.progressLabels}>
         <AppText variant="caption">{label}</AppText>
         <AppText variant="label" color="gold" style={layout.shrink}>
-          {formatLetters(getCollectedLetters(pack, walk.visitedStopIds))}
+          {formatLetterSummary(getCollectedLetters(pack, walk.visitedStopIds))}
         </AppText>
       </Row>
       <ProgressBar accessibilityLabel={label} progress={visitedCount / pack.stops.length} />

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../state/hooks';
 import { selectPackDownload } from '../../state/packs/packsSlice';
 import { VoteOutcome } from '../favourites/VoteOutcome';
 import { AppText } from '../kit/AppText';
 import { Banner } from '../kit/Banner';
+import { PageTitle } from '../kit/PageTitle';
 import { Screen } from '../kit/Screen';
 import { Section } from '../kit/Section';
 import { TrailPreviewMap } from '../map/TrailPreviewMap';
@@ -19,8 +20,6 @@ import { TrailStopList } from './TrailStopList';
 import { TreatCard } from './TreatCard';
 import { useGuideChoice } from './useGuideChoice';
 import type { AvailableTrail } from './useTrailDetail';
-
-const LONG_NAME_LENGTH = 20;
 
 /** Trail Detail, once there is a trail to show. */
 export function TrailOverview(detail: AvailableTrail): ReactElement {
@@ -54,13 +53,7 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
           <AppText variant="caption" color="gold">
             {t(`trail.kinds.${trail.kind}`)}
           </AppText>
-          <AppText
-            role="heading"
-            variant="title"
-            style={trail.name.length > LONG_NAME_LENGTH && styles.longName}
-          >
-            {trail.name}
-          </AppText>
+          <PageTitle title={trail.name} />
         </View>
         {isUnpublished && <Banner tone="warning" message={t('trail.unpublished')} />}
         <TrailStatistics trail={trail} />
@@ -79,7 +72,3 @@ export function TrailOverview(detail: AvailableTrail): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  longName: { fontSize: 23, lineHeight: 31 },
-});

@@ -38,18 +38,21 @@ export function TurnIndicator({ walkId }: { walkId: string }): ReactElement | nu
     return target && formatDistance(target.distanceM);
   });
   if (distance === null) return null;
+
+  const isAtTurn = distance === formatDistance(0);
+  const turnLabel =
+    direction &&
+    t(isAtTurn ? 'walk.turnNow' : 'walk.turnAhead', {
+      turn: t(`walk.turn.${direction}`),
+      distance,
+    });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={direction ? t(`walk.turn.${direction}`, { distance }) : distance}
-      style={styles.indicator}
-    >
+    <View accessible role="img" aria-label={turnLabel ?? distance} style={styles.indicator}>
       <View style={{ transform: [{ rotate: `${rotationDeg}deg` }] }}>
         <Icon name={direction ? TURN_ICONS[direction] : 'navigation'} size={38} color="night" />
       </View>
       <AppText variant="label" color="night" maxFontSizeMultiplier={1.3}>
-        {distance}
+        {isAtTurn ? t('walk.now') : distance}
       </AppText>
     </View>
   );

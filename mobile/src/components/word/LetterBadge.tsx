@@ -5,7 +5,7 @@ import { colors, floatingShadow, radii, spacing, targetSizes } from '../../theme
 import { AppText } from '../kit/AppText';
 import { Icon } from '../kit/Icon';
 import { Touchable } from '../kit/Touchable';
-import { formatFoundCount, formatLetters } from './letterText';
+import { formatLetterSummary } from './letterText';
 import type { CollectedLetters } from './letterText';
 
 interface LetterBadgeProps {
@@ -13,12 +13,9 @@ interface LetterBadgeProps {
   onPress(): void;
 }
 
-const MAX_SPELLED_LETTER_COUNT = 10;
-
 export function LetterBadge({ letters, onPress }: LetterBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const text =
-    letters.length > MAX_SPELLED_LETTER_COUNT ? formatFoundCount(letters) : formatLetters(letters);
+  const text = formatLetterSummary(letters);
   return (
     <Touchable
       aria-label={t('walk.word.badge', { letters: text })}

@@ -1,4 +1,3 @@
-import { clamp } from '@glimmerlane/core/geo/plane';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,17 +19,28 @@ const MAX_TILE_SIZE = 48;
 /** The padding of a screen and of a card, on both sides. */
 const HORIZONTAL_INSET = spacing.lg * 4;
 
+/** A word that is too long for one row is split evenly between rows. */
+function computeTileLayout(
+  letterCount: number,
+  availableWidth: number,
+): { size: number; rowWidth: number } {
+  const maxColumnCount = Math.floor(availableWidth / (MIN_TILE_SIZE + TILE_GAP));
+  const rowCount = Math.ceil(letterCount / maxColumnCount);
+  const columnCount = Math.ceil(letterCount / rowCount);
+  const size = Math.min(Math.floor(availableWidth / columnCount) - TILE_GAP, MAX_TILE_SIZE);
+  return { size, rowWidth: columnCount * (size + TILE_GAP) };
+}
+
 export function WordTiles({ letters, landingIndex }: WordTilesProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const fittingSize = Math.floor((width - HORIZONTAL_INSET) / letters.length) - TILE_GAP;
-  const size = clamp(fittingSize, MIN_TILE_SIZE, MAX_TILE_SIZE);
+  const { size, rowWidth } = computeTileLayout(letters.length, width - HORIZONTAL_INSET);
   return (
     <View
       accessible
       role="img"
       aria-label={t('walk.word.badge', { letters: formatLetters(letters) })}
-      style={styles.word}
+      style={[styles.word, { width: rowWidth }]}
     >
       {letters.map((letter, index) =>
         letter !== null && index === landingIndex ? (
@@ -45,6 +55,7 @@ export function WordTiles({ letters, landingIndex }: WordTilesProps): ReactEleme
 
 const styles = StyleSheet.create({
   word: {
+    alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
