@@ -9,7 +9,7 @@ import { Router } from 'express';
 import { getPack } from './memoryState';
 import type { MemoryState } from './memoryState';
 
-export function createClaimRouter(state: MemoryState) {
+export function createClaimsRouter(state: MemoryState) {
   const router = Router();
 
   router.post('/walks/:id/claim', (request, response) => {

@@ -10,7 +10,7 @@ import { buildMemoryPack, planStraightRoute } from './memoryPacks';
 import type { MemoryState, MemoryTrail } from './memoryState';
 import { commitPack, getDraft, insertTrail, saveDocument } from './memoryTrails';
 
-export function createDraftRouter(state: MemoryState) {
+export function createDraftsRouter(state: MemoryState) {
   const router = Router();
 
   function toOwnedTrail(trail: MemoryTrail) {

@@ -53,6 +53,5 @@ export function createFaultInjector() {
       remainingCounts.set(fault, fault.count ?? Infinity);
       return () => remainingCounts.delete(fault);
     },
-    clearFaults: () => remainingCounts.clear(),
   };
 }

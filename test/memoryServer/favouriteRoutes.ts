@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { getPack, listPublishedStops } from './memoryState';
 import type { MemoryState } from './memoryState';
 
-export function createFavouriteRouter(state: MemoryState) {
+export function createFavouritesRouter(state: MemoryState) {
   const router = Router();
 
   router.post('/favourites/sync', (request, response) => {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import type { TrailDraft } from '@glimmerlane/core/model/draft';
@@ -60,7 +60,7 @@ export function buildMemoryPack(draft: TrailDraft, packVersion: number): PackWit
     const path = `audio/${line.guide}/line-${index}.mp3`;
     const url = `/trails/${draft.id}/packs/${packVersion}/${path}`;
     const content = Buffer.from(`${line.guide}: ${line.text}`);
-    const sha256 = createHash('sha256').update(content).digest('hex');
+    const sha256 = hash('sha256', content);
     contents.set(url, content);
     pack.files.push({ path, url, sha256, bytes: content.length, guide: line.guide });
     return { ...line, audioPath: path, audioUrl: url, durationMs: 2000 };

@@ -35,7 +35,7 @@ function toPhotoPage(records: { photo: Photo }[]) {
   return { photos: records.map(record => record.photo), nextCursor: null };
 }
 
-export function createPhotoRouter(state: MemoryState) {
+export function createPhotosRouter(state: MemoryState) {
   const router = Router();
 
   function requirePhoto(photoId: string) {

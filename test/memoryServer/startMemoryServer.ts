@@ -8,21 +8,21 @@ import {
 } from '@glimmerlane/server/middleware/errorHandler';
 import express from 'express';
 import { createAccountRouter } from './accountRoutes';
-import { createClaimRouter } from './claimRoutes';
-import { createDraftRouter } from './draftRoutes';
+import { createClaimsRouter } from './claimRoutes';
+import { createDraftsRouter } from './draftRoutes';
 import { createFaultInjector } from './faults';
-import { createFavouriteRouter } from './favouriteRoutes';
+import { createFavouritesRouter } from './favouriteRoutes';
 import type { PackWithContents } from './memoryPacks';
 import { MemoryState } from './memoryState';
 import { commitPack, insertTrail } from './memoryTrails';
-import { createPhotoRouter } from './photoRoutes';
-import { createTrailRouter } from './trailRoutes';
-import { createVoteRouter } from './voteRoutes';
+import { createPhotosRouter } from './photoRoutes';
+import { createTrailsRouter } from './trailRoutes';
+import { createVotesRouter } from './voteRoutes';
 
 /** The API on a loopback port, with no database, map, speech or poster. Runs in Vitest and Jest. */
 export async function startMemoryServer() {
   const state = new MemoryState();
-  const { injectFault, addFault, clearFaults } = createFaultInjector();
+  const { injectFault, addFault } = createFaultInjector();
   const requests: { method: string; path: string; query: object; body: unknown }[] = [];
 
   const app = express();
@@ -34,12 +34,12 @@ export async function startMemoryServer() {
   app.use(injectFault);
   app.get('/health', (_request, response) => response.json({ status: 'ok' }));
   app.use(createAccountRouter(state));
-  app.use(createDraftRouter(state));
-  app.use(createTrailRouter(state));
-  app.use(createPhotoRouter(state));
-  app.use(createFavouriteRouter(state));
-  app.use(createVoteRouter(state));
-  app.use(createClaimRouter(state));
+  app.use(createDraftsRouter(state));
+  app.use(createTrailsRouter(state));
+  app.use(createPhotosRouter(state));
+  app.use(createFavouritesRouter(state));
+  app.use(createVotesRouter(state));
+  app.use(createClaimsRouter(state));
   app.use(refuseUnknownRoute);
   app.use(createErrorHandler(console));
 
@@ -52,7 +52,6 @@ export async function startMemoryServer() {
     requests,
     sentMail: state.sentMail,
     addFault,
-    clearFaults,
 
     /** Publishes a ready-made pack, such as `createSamplePack()`, and returns the mutable trail. */
     publishPack(built: PackWithContents, ownerId: string | null = null) {

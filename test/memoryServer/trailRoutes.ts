@@ -14,7 +14,7 @@ import { getPack } from './memoryState';
 import type { MemoryState } from './memoryState';
 import { getDraft } from './memoryTrails';
 
-export function createTrailRouter(state: MemoryState) {
+export function createTrailsRouter(state: MemoryState) {
   const router = Router();
 
   function listSummaries() {

@@ -9,7 +9,7 @@ import { Router } from 'express';
 import { getPack } from './memoryState';
 import type { MemoryState, MemoryTrail } from './memoryState';
 
-export function createVoteRouter(state: MemoryState) {
+export function createVotesRouter(state: MemoryState) {
   const router = Router();
 
   function countVotes(trail: MemoryTrail) {

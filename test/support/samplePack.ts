@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { computeBounds, expandBounds, getBoundsCentre } from '@glimmerlane/core/geo/bounds';
 import { getPositionAt, measureLine } from '@glimmerlane/core/geo/measuredLine';
 import { createProjection, toLatLng } from '@glimmerlane/core/geo/projection';
@@ -48,7 +48,7 @@ export function createSamplePack({
       url,
       guide,
       bytes: content.length,
-      sha256: createHash('sha256').update(content).digest('hex'),
+      sha256: hash('sha256', content),
     });
     return url;
   }

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Decoration } from './decoration';
 
 const MAX_UNDO_COUNT = 100;
@@ -32,6 +33,6 @@ export function reduceEditHistory(
     return { past: [...past, present], present: future[0], future: future.slice(1) };
   }
   const edited = action(present);
-  if (JSON.stringify(edited) === JSON.stringify(present)) return history;
+  if (isDeepEqual(edited, present)) return history;
   return { past: [...past, present].slice(-MAX_UNDO_COUNT), present: edited, future: [] };
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -11,7 +11,7 @@ export function getPackFileLocation(mediaDirectory: string, sha256: string): str
 
 /** Stores `content` atomically unless it is already stored, and returns its SHA-256. */
 export async function storePackFile(mediaDirectory: string, content: Buffer): Promise<string> {
-  const sha256 = createHash('sha256').update(content).digest('hex');
+  const sha256 = hash('sha256', content);
   const location = getPackFileLocation(mediaDirectory, sha256);
   if (!existsSync(location)) {
     await mkdir(dirname(location), { recursive: true });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -6,7 +6,7 @@ import writeFileAtomic from 'write-file-atomic';
 type Render = () => Promise<Buffer>;
 
 /** `key` holds every input that changes the audio. `render` runs only on a cache miss. */
-export type SentenceCache = (key: unknown, render: Render) => Promise<Buffer>;
+type SentenceCache = (key: unknown, render: Render) => Promise<Buffer>;
 
 export function getSpeechCacheDirectory(mediaDirectory: string): string {
   return join(mediaDirectory, 'speech');
@@ -29,16 +29,16 @@ export function createSentenceCache(mediaDirectory: string): SentenceCache {
   const pendingReads = new Map<string, Promise<Buffer>>();
 
   return (key, render) => {
-    const hash = createHash('sha256').update(JSON.stringify(key)).digest('hex');
+    const keyHash = hash('sha256', JSON.stringify(key));
     const cachePath = join(
       getSpeechCacheDirectory(mediaDirectory),
-      hash.slice(0, 2),
-      `${hash}.mp3`,
+      keyHash.slice(0, 2),
+      `${keyHash}.mp3`,
     );
     const read =
-      pendingReads.get(hash) ??
-      readOrRender(cachePath, render).finally(() => pendingReads.delete(hash));
-    pendingReads.set(hash, read);
+      pendingReads.get(keyHash) ??
+      readOrRender(cachePath, render).finally(() => pendingReads.delete(keyHash));
+    pendingReads.set(keyHash, read);
     return read;
   };
 }

@@ -5,6 +5,7 @@ import { createSamplePack } from '../../support/samplePack';
 import { startSampleBackend } from '../support/backend';
 import { getMap } from '../support/mapQueries';
 import { renderRuntime } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 import { startRuntime } from '../support/startRuntime';
 
 const sample = createSamplePack({ routeStatistics: { busyRoadM: 62, stepFlightCount: 2 } });
@@ -52,7 +53,7 @@ test('the chosen guide is the one downloaded', async () => {
   await openTrailDetail();
 
   fireEvent.press(screen.getByLabelText('Elf'));
-  fireEvent.press(screen.getByText('Download for later'));
+  await pressButton('Download for later');
 
   await waitFor(() =>
     expect(Object.values(runtime.store.getState().packs.installations)).toMatchObject([

@@ -6,9 +6,9 @@ import {
 } from '@glimmerlane/mobile/src/state/packs/packsSlice';
 import { getPackReference, listRequiredFiles } from '@glimmerlane/mobile/src/storage/packFiles';
 import { getPackFilePath } from '@glimmerlane/mobile/src/storage/packPaths';
-import { createHash } from 'node:crypto';
-import { setImmediate as waitForNextTick } from 'node:timers/promises';
+import { hash } from 'node:crypto';
 import { SAMPLE_TRAIL_ID } from '../../support/samplePack';
+import { flushPromises } from '../support/flushPromises';
 import { startRuntime } from '../support/startRuntime';
 import { startPackServer } from './packServer';
 
@@ -46,7 +46,7 @@ function listDamagedPaths(disk, pack) {
   return listRequiredFiles(pack, 'santa')
     .filter(file => {
       const content = disk.files.get(getPackFilePath(getPackReference(pack), file.path));
-      return !content || createHash('sha256').update(content).digest('hex') !== file.sha256;
+      return !content || hash('sha256', content) !== file.sha256;
     })
     .map(file => file.path);
 }
@@ -71,7 +71,7 @@ test('a download that stalls at 40% fails within 15 s', async () => {
 
   const download = runDownload(runtime);
   while (listDamagedPaths(runtime.controls.disk, server.getPack()).length > 1)
-    await waitForNextTick();
+    await flushPromises();
   jest.advanceTimersByTime(15_000);
   await download;
 

@@ -14,9 +14,7 @@ export async function startPackServer() {
     const { pathname } = new URL(request.url, 'http://localhost');
     const { pack, contents } = sample;
     if (pathname === `/trails/${SAMPLE_TRAIL_ID}/pack`) return sendJson(response, pack);
-    if (pathname === `/trails/${SAMPLE_TRAIL_ID}`) {
-      return sendJson(response, { ...pack, status: 'published', votingState: 'notStarted' });
-    }
+
     const file = pack.files.find(({ url }) => url === pathname);
     if (!file)
       return sendJson(response, { error: { code: 'not_found', message: 'Not found' } }, 404);

@@ -2,6 +2,7 @@ import { createPersistence } from '@glimmerlane/mobile/src/storage/persistence';
 import fc from 'fast-check';
 import { z } from 'zod';
 import { createFakeDisk, createFakeKeyValueStore, createWriteGate } from '../support/fakeStorage';
+import { flushPromises } from '../support/flushPromises';
 
 async function openCounters(disk = createFakeDisk()) {
   const gate = createWriteGate(disk);
@@ -37,7 +38,7 @@ test('the last state is stored however changes and writes interleave', async () 
         counters.setRecords(records);
         for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
       }
-      await new Promise(resolve => setImmediate(resolve));
+      await flushPromises();
 
       expect((await openCounters(counters.disk)).records).toEqual(changes.at(-1).records);
     }),

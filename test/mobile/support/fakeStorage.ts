@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { dirname } from 'node:path/posix';
 
 /** What outlives the app's process. `records` are parsed JSON, by key, as in the fixtures. */
@@ -114,7 +114,7 @@ export function createFakeFileStore(disk, gate, documentsDirectory) {
         disk.directories.delete(entry);
       }
     },
-    computeSha256: async path => createHash('sha256').update(readFile(path)).digest('hex'),
+    computeSha256: async path => hash('sha256', readFile(path)),
     downloadFile(url, targetPath, onProgress) {
       const controller = new AbortController();
       return {

@@ -10,6 +10,7 @@ import { createUuid } from '../../support/samplePack';
 import { samplePath } from '../../support/samplePaths';
 import walkRecords from '../fixtures/walk-v1.json';
 import { createFakeDisk } from '../support/fakeStorage';
+import { flushPromises } from '../support/flushPromises';
 import { installPack } from '../support/installPack';
 import { startRuntime } from '../support/startRuntime';
 import { attachHarness, relaunchApp, startSampleWalk } from './walkHarness';
@@ -17,15 +18,11 @@ import { attachHarness, relaunchApp, startSampleWalk } from './walkHarness';
 const [FIRST_STOP_ID, SECOND_STOP_ID, THIRD_STOP_ID] = [1, 2, 3].map(createUuid);
 const FIXTURE_WALK = Object.values(walkRecords)[0].value;
 
-function waitForWrites() {
-  return new Promise(setImmediate);
-}
-
 describe('restarting', () => {
   test('a walk that was active opens paused, with its ticks, silent and untracked', async () => {
     const walk = await startSampleWalk();
     walk.walkAlong('20,0 60,0');
-    await waitForWrites();
+    await flushPromises();
 
     const relaunched = await relaunchApp(walk);
 
@@ -50,7 +47,7 @@ describe('restarting', () => {
     };
     const walk = await startSampleWalk({ packOptions });
     walk.walkAlong('0,0 100,0 100,90 100,78');
-    await waitForWrites();
+    await flushPromises();
 
     const relaunched = await relaunchApp(walk);
     await relaunched.walkController.resumeWalk(walk.walkId);
@@ -73,7 +70,7 @@ describe('restarting', () => {
       let savedStopIds = [];
       for (const point of points) {
         walk.emitReading(point);
-        await waitForWrites();
+        await flushPromises();
         if (walk.controls.writeGate.writeCount >= killAtWrite) break;
         savedStopIds = walk.getWalk().visitedStopIds;
       }
@@ -100,7 +97,7 @@ describe('restarting', () => {
       walk.walkController.tickStop(walk.walkId, stopId);
     }
     walk.walkController.acknowledgeArrival(walk.walkId, SECOND_STOP_ID);
-    await waitForWrites();
+    await flushPromises();
 
     expect((await relaunchApp(walk)).getWalk().unseenStopIds).toEqual([
       FIRST_STOP_ID,
@@ -116,7 +113,7 @@ describe('storage', () => {
 
     for (const point of samplePath('95,0 175,0')) {
       walk.emitReading(point);
-      await waitForWrites();
+      await flushPromises();
     }
 
     expect(walk.controls.writeGate.writeCount - writeCount).toBe(3);
@@ -126,7 +123,7 @@ describe('storage', () => {
     const walk = await startSampleWalk();
     walk.walkAlong('0,0 100,0');
     walk.walkController.pauseWalk();
-    await waitForWrites();
+    await flushPromises();
 
     const { value } = JSON.parse(walk.controls.disk.records.get(`walk:${walk.walkId}`));
     expect(Object.keys(value).sort()).toEqual(Object.keys(FIXTURE_WALK).sort());
@@ -136,12 +133,12 @@ describe('storage', () => {
     const walk = await startSampleWalk();
     walk.controls.disk.isFull = true;
     walk.walkAlong('20,0 60,0');
-    await waitForWrites();
+    await flushPromises();
     expect(selectIsStorageFailing(walk.store.getState())).toBe(true);
 
     walk.controls.disk.isFull = false;
     walk.walkAlong('60,0 100,0');
-    await waitForWrites();
+    await flushPromises();
 
     expect((await relaunchApp(walk)).getWalk().visitedStopIds).toEqual([FIRST_STOP_ID]);
   });
@@ -237,7 +234,7 @@ describe('changing a walk', () => {
     await walk.walkController.startWalk(walk.request);
 
     walk.store.dispatch(sessionEnded({ userId: 'user-7', reason: 'accountDeleted' }));
-    await waitForWrites();
+    await flushPromises();
 
     const state = (await relaunchApp(walk)).store.getState();
     expect(selectWalks(state)).toMatchObject([{ id: walk.walkId, userId: null }]);

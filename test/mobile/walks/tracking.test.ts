@@ -3,6 +3,7 @@ import { selectWalks } from '@glimmerlane/mobile/src/state/walks/walksSlice';
 import Toast from 'react-native-toast-message';
 import { createSampleGraphText } from '../../support/sampleStreets';
 import { SAMPLE_TOWN } from '../../support/sampleTown';
+import { flushPromises } from '../support/flushPromises';
 import { relaunchApp, startSampleWalk } from './walkHarness';
 
 afterEach(() => jest.useRealTimers());
@@ -81,7 +82,7 @@ describe('location and the foreground service', () => {
     walk.controls.setForeground(false);
 
     const resumption = walk.walkController.resumeWalk(walk.walkId);
-    await new Promise(setImmediate);
+    await flushPromises();
     expectTracking(walk, false);
 
     walk.controls.setForeground(true);
@@ -152,7 +153,7 @@ describe('pocket mode', () => {
     walk.controls.setForeground(false);
 
     walk.walkAlong('20,0 194,0');
-    await new Promise(jest.requireActual('node:timers').setImmediate);
+    await flushPromises();
 
     expect(walk.listPlayedClips()).toContain('turn-1');
     expect((await relaunchApp(walk)).getWalk().lettersFound).toEqual([0]);
