@@ -1,6 +1,6 @@
 import type { Mailer, MailMessage } from '@glimmerlane/server/mail/Mailer';
 
-export interface MailOutbox extends Mailer {
+interface MailOutbox extends Mailer {
   /** Oldest first. */
   messages: MailMessage[];
 }

@@ -7,7 +7,7 @@ import type pg from 'pg';
 import { connectApi } from './connectApi';
 import { publishAndWait } from './publishTrail';
 
-export interface LivePack extends TokenSubject {
+interface LivePack extends TokenSubject {
   trailId: string;
   files: PackFile[];
 }

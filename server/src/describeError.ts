@@ -1,4 +1,4 @@
-export interface ErrorDescription {
+interface ErrorDescription {
   message: string;
   /** A Node error code or a PostgreSQL SQLSTATE. */
   code?: string;

@@ -13,7 +13,7 @@ export interface Settings {
   trustProxy?: number | string;
 }
 
-export interface ProductionSettings extends Settings {
+interface ProductionSettings extends Settings {
   smtpUrl?: string;
   mailFrom: string;
   logLevel: string;

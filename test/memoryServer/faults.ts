@@ -3,7 +3,7 @@ import { RequestError } from '@glimmerlane/core/model/errors';
 import type { ErrorCode } from '@glimmerlane/core/model/errors';
 import type { RequestHandler } from 'express';
 
-export interface Fault {
+interface Fault {
   /** Matches `<METHOD> <path>`: a string as a prefix. Every request matches if this is omitted. */
   request?: string | RegExp;
   /** How many requests the fault affects; all of them if omitted. */

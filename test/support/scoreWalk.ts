@@ -5,7 +5,7 @@ const ON_TIME_LEAD_M = 30;
 const DUE_LEAD_M = 15;
 const CAUGHT_WITHIN_M = 50;
 
-export interface WalkScore {
+interface WalkScore {
   /** Turns that had a fix in the 15 m before them, and those spoken in the 30 m before them. */
   dueTurnCount: number;
   onTimeTurnCount: number;

@@ -17,7 +17,7 @@ const CHANCE_HALT_PROBABILITY = 0.002;
 const PAVEMENT_WINDOW_M = 8;
 const STRAY_DISTANCE_M = 75;
 
-export interface WalkConditions {
+interface WalkConditions {
   /** The slow GPS error, and the error that is independent between fixes, on each axis. */
   driftSigmaM: number;
   jitterSigmaM: number;

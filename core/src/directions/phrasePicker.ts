@@ -5,7 +5,7 @@ const MAX_WORD_COUNT = 14;
 const MAX_LINE_LENGTH = 90;
 
 /** `clauses` are alternatives, from the most to the least informative. */
-export type PhrasePicker = (topic: Topic, clauses?: string[]) => string;
+type PhrasePicker = (topic: Topic, clauses?: string[]) => string;
 
 export function fillWording(wording: string, clause: string): string {
   // split and join, because replace() would interpret "$" patterns in a name.

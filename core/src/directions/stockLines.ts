@@ -3,7 +3,7 @@ import type { Guide, StockLineKey, TurnDirection } from '../model/guide';
 import { PHRASEBOOKS } from './phrasebooks/phrasebooks';
 import { fillWording } from './phrasePicker';
 
-export interface StockLineText {
+interface StockLineText {
   guide: Guide;
   key: StockLineKey;
   text: string;

@@ -13,7 +13,7 @@ type LetterProblem = Extract<PublishProblem, { code: `letter${string}` }>;
 export type EditorProblem =
   FieldProblem | Exclude<PublishProblem, LetterProblem> | { code: 'lettersIncomplete' };
 
-export type DraftRouteStatus = 'missing' | 'stale' | 'current';
+type DraftRouteStatus = 'missing' | 'stale' | 'current';
 
 /** Takes account of edits that the server has not received yet. */
 export function getRouteStatus(

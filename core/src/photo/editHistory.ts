@@ -3,13 +3,13 @@ import type { Decoration } from './decoration';
 
 const MAX_UNDO_COUNT = 100;
 
-export interface EditHistory {
+interface EditHistory {
   past: Decoration[];
   present: Decoration;
   future: Decoration[];
 }
 
-export type DecorationEdit = (decoration: Decoration) => Decoration;
+type DecorationEdit = (decoration: Decoration) => Decoration;
 
 export function createEditHistory(present: Decoration): EditHistory {
   return { past: [], present, future: [] };

@@ -9,7 +9,7 @@ import { isCovered } from './streetGraph';
 import type { StreetGraph } from './streetGraph';
 import { tracePath } from './tracePath';
 
-export interface StreetDetour extends StreetPath {
+interface StreetDetour extends StreetPath {
   busyStretches: BusyStretch[];
 }
 

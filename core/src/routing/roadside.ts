@@ -13,7 +13,7 @@ const ROADSIDE_DISTANCE_M = 15;
 const SAMPLE_SPACING_M = 4;
 
 /** Fractions of a segment. */
-export type SegmentRange = [start: number, end: number];
+type SegmentRange = [start: number, end: number];
 
 function isBesideRoad(point: Point, road: StreetSegment): boolean {
   return measureDistanceToSegment(point, road) <= ROADSIDE_DISTANCE_M;

@@ -17,7 +17,7 @@ const STOP_PROBLEM_DETAILS = {
     `“${name}” is at the same point on the street as the stop before it. Move its pin along the street.`,
 };
 
-export type StopProblem = keyof typeof STOP_PROBLEM_DETAILS;
+type StopProblem = keyof typeof STOP_PROBLEM_DETAILS;
 
 export class NoRouteError extends RequestError {
   readonly problem: StopProblem;

@@ -12,7 +12,7 @@ const REFUSAL_MESSAGES = {
 export type ClaimRefusal = keyof typeof REFUSAL_MESSAGES;
 
 /** The parts of the walk's own pack version that a claim is checked against. */
-export interface ClaimablePack {
+interface ClaimablePack {
   magicWord: string | null;
   stops: Pick<Stop, 'id' | 'letterIndex'>[];
 }

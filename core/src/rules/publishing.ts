@@ -19,7 +19,7 @@ export type PublishProblem =
   | { code: 'letterDuplicated'; stopId: string }
   | { code: 'letterOutOfRange'; stopId: string };
 
-export type PublishCandidate = { stops: Stop[] } & Pick<
+type PublishCandidate = { stops: Stop[] } & Pick<
   TrailDraft,
   'magicWord' | 'routeGeometry' | 'isRouteStale' | 'stopSnaps' | 'guideLines'
 >;

@@ -13,7 +13,7 @@ import { sayWayOnAfterStand } from './settingOff';
 import { acceptReading, checkSignal } from './signal';
 import type { WalkTrail } from './walkTrail';
 
-export interface WalkStep {
+interface WalkStep {
   state: EngineState;
   effects: WalkEffect[];
 }

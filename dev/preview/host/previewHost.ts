@@ -3,7 +3,7 @@ import type { CommonServerOptions, Connect, Plugin } from 'vite';
 import { AIRPLANE_COOKIE, API_PROXY_PATH } from '../simulator/apiProxy';
 import { createViteConfig } from './viteConfig';
 
-export interface PreviewHost {
+interface PreviewHost {
   /** Ends with a slash. */
   url: string;
   close(): Promise<void>;

@@ -7,7 +7,7 @@ const WING_WIDTH_FRACTION: Range = [0.4, 0.6];
 const WING_DEPTH_M: Range = [2, 5];
 
 /** A row of attached houses. x runs along the street from the row's middle, and y away from it. */
-export interface Block {
+interface Block {
   footprints: Point[][];
   widthM: number;
   gapM: number;

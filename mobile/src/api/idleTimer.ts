@@ -1,4 +1,4 @@
-export interface IdleTimer {
+interface IdleTimer {
   restart(): void;
   cancel(): void;
 }

@@ -5,7 +5,7 @@ import type { FileStore } from '../device/files/FileStore';
 /** Short enough for Retry to show within 15 s of a stall. */
 const DOWNLOAD_IDLE_TIMEOUT_MS = 12_000;
 
-export interface FileRequest {
+interface FileRequest {
   url: string;
   targetPath: string;
   sha256: string;

@@ -9,7 +9,7 @@ import type { PackReference } from './packPaths';
 
 const CONCURRENT_DOWNLOAD_COUNT = 6;
 
-export interface PackRequest {
+interface PackRequest {
   pack: TrailPack;
   guide: Guide;
   apiUrl: string;

@@ -8,7 +8,7 @@ export interface RecordFormat<Value> {
   schema: z.ZodType<Value>;
 }
 
-export interface RecordStore<Value> {
+interface RecordStore<Value> {
   loadAll(): Promise<Record<string, Value>>;
   save(id: string, value: Value): Promise<void>;
   remove(id: string): Promise<void>;

@@ -19,7 +19,7 @@ interface MapFile {
   content: Buffer;
 }
 
-export interface PackMap {
+interface PackMap {
   mapBounds: Bounds;
   files: MapFile[];
   /** By stop id. A stop that is not at a mapped building has no entry. */

@@ -12,7 +12,7 @@ import { isPbfFile, readOsmFile } from './osm/readOsmFile';
 export type ImportProgress =
   { phase: 'reading'; fraction: number } | { phase: 'building' } | { phase: 'saving' };
 
-export interface ImportSummary {
+interface ImportSummary {
   bounds: Bounds;
   featureCount: number;
   streetCount: number;

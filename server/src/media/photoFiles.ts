@@ -5,7 +5,7 @@ import writeFileAtomic from 'write-file-atomic';
 import type { EncodedPhoto } from './encodePhoto';
 
 export const PHOTO_VARIANTS = ['image', 'thumbnail'] as const;
-export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
+type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 export interface StoredImage {
   renderedKey: string;

@@ -12,7 +12,7 @@ import { buildPackAudio } from './buildPackAudio';
 import type { AudioServices, StoredFile } from './buildPackAudio';
 import { storePackFile } from './packFileStore';
 
-export interface PackServices extends AudioServices {
+interface PackServices extends AudioServices {
   pool: pg.Pool;
 }
 

@@ -15,7 +15,7 @@ export interface AudioServices {
 
 export type StoredFile = Omit<PackFile, 'url'>;
 
-export interface PackAudio {
+interface PackAudio {
   guideLines: (GuideLine & AudioClip)[];
   stockLines: StockLine[];
   chapterClips: ChapterClip[];

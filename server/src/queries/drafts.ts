@@ -6,7 +6,7 @@ import { toTrailDraft } from '@glimmerlane/core/rules/drafting';
 import type { DraftDocument, DraftMetadata, DraftRoute } from '@glimmerlane/core/rules/drafting';
 import type { Queryable } from '../database/pool';
 
-export interface StoredDraft extends DraftMetadata {
+interface StoredDraft extends DraftMetadata {
   document: DraftDocument;
 }
 

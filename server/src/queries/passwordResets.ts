@@ -1,7 +1,7 @@
 import { MAX_RESET_ATTEMPT_COUNT, RESET_CODE_LIFETIME_MINUTES } from '../accounts/resetCodes';
 import type { Queryable } from '../database/pool';
 
-export interface PasswordReset {
+interface PasswordReset {
   userId: string;
   codeHash: string;
 }

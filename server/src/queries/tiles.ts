@@ -11,7 +11,7 @@ const BUFFER_FRACTION = 1 / 64;
 const MAX_FEATURE_COUNT = 20_000;
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 
-export interface VectorTile {
+interface VectorTile {
   /** Uncompressed; empty where there is nothing to draw. */
   content: Buffer;
   /** Every name in the tile, concatenated. */

@@ -5,7 +5,7 @@ import type { Guide } from '@glimmerlane/core/model/guide';
 import { execa, ExecaError } from 'execa';
 import { parseArgsStringToArgv } from 'string-argv';
 
-export interface SpeechCommand {
+interface SpeechCommand {
   /** The value of the `SPEECH_COMMAND` setting; see docs/voices.md. */
   template: string;
   timeoutMs: number;

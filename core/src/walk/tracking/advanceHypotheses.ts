@@ -15,14 +15,14 @@ const MIN_MOVE_PROBABILITY = 1e-5;
 /** Errors follow a Student's t distribution, so that one outlier eliminates no hypothesis. */
 const DEGREES_OF_FREEDOM = 14;
 
-export interface Observation {
+interface Observation {
   point: Point;
   elapsedS: number;
   steps: Step[];
   noise: GpsNoise;
 }
 
-export interface Posterior {
+interface Posterior {
   hypotheses: Hypothesis[];
   /** The mean squared distance from where the fix was expected. */
   squaredError: number;

@@ -15,7 +15,7 @@ const STANDING_ODDS = 0.15;
 const STANDING_ODDS_PER_HAZARD = 15;
 
 /** What is known when the fixes do not join up: at the start, and after a gap or a jump. */
-export interface RelocationPrior {
+interface RelocationPrior {
   lastProgressM: number;
   direction: Direction;
   /** The range of distances that the family has probably walked since `lastProgressM`. */

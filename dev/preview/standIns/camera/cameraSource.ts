@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 /** What the simulated phone's camera points at. */
-export interface CameraSourceState {
+interface CameraSourceState {
   /** `none` simulates a phone without a usable camera. */
   kind: 'scene' | 'webcam' | 'image' | 'none';
   /** Used when `kind` is `image`. A data URL or an object URL. */

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { trailQueries } from '../queries/trailQueries';
 
 export const exploreViewSchema = z.object({ centre: lngLatSchema, zoom: z.number() });
-export type ExploreView = z.infer<typeof exploreViewSchema>;
+type ExploreView = z.infer<typeof exploreViewSchema>;
 
 export const cachedTrailSchema = trailSummarySchema.extend({ cachedAtMs: z.number() });
 type CachedTrails = Record<string, z.infer<typeof cachedTrailSchema>>;

@@ -20,7 +20,7 @@ export interface OutboxItem {
  * Lists what can be sent now. Items derive from stored records instead of being stored themselves,
  * so a kill cannot separate a record from its pending request.
  */
-export type OutboxSource = (state: RootState) => OutboxItem[];
+type OutboxSource = (state: RootState) => OutboxItem[];
 
 /** Sends one item at a time while online, with exponential backoff for each failing item. */
 function startSource(

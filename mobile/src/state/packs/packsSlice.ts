@@ -15,7 +15,7 @@ export const installationSchema = z.object({
   packVersion: z.int(),
   guides: z.array(guideSchema),
 });
-export type Installation = z.infer<typeof installationSchema>;
+type Installation = z.infer<typeof installationSchema>;
 
 export type DownloadFailureReason = 'connection' | 'storageFull' | 'unpublished' | 'unexpected';
 

@@ -14,7 +14,7 @@ const ORIGINAL_QUALITY = 95;
 const THUMBNAIL_QUALITY = 80;
 const THUMBNAIL_LONG_EDGE_PX = 480;
 
-export interface Capture {
+interface Capture {
   /** The camera's temporary file. */
   uri: string;
   photoPoint: PhotoPoint;

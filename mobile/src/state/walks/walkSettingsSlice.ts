@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-export type WalkSettings = Record<'isPocketMode' | 'isMuted', boolean>;
+type WalkSettings = Record<'isPocketMode' | 'isMuted', boolean>;
 
 const initialState: WalkSettings = { isPocketMode: true, isMuted: false };
 

@@ -10,7 +10,7 @@ import {
   STREET_HIGHWAYS,
 } from './streetTags';
 
-export interface FeatureStyle {
+interface FeatureStyle {
   shape: 'point' | 'line' | 'area';
   layer: string;
   class: string | null;
