@@ -17,7 +17,7 @@ let touchscreen: Awaited<ReturnType<typeof openTouchscreen>>;
 
 beforeAll(async () => {
   stack = await startStack({ isSeeded: false });
-  phone = await stack.openPhone();
+  phone = await stack.openPhone({ deviceScaleFactor: 1 });
   touchscreen = await openTouchscreen(phone.page);
 });
 afterEach(async () => {
