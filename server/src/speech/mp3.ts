@@ -2,8 +2,8 @@ import { createMp3Encoder } from 'wasm-media-encoders';
 import type { Waveform } from './waveform';
 
 /**
- * Constant bit rate with no tags, so that files can be joined by concatenation. Below 32 kbit/s a
- * speech recogniser misses many more of Santa's words; above it a 12-stop pack can exceed 3 MB.
+ * Constant bit rate with no tags, so that files can be joined by concatenation. A lower bit rate
+ * makes Santa's voice less intelligible, and a higher one can take a 12-stop pack over 3 MB.
  */
 export const MP3_FORMAT = { channels: 1, outputSampleRate: 16_000, bitrate: 32 } as const;
 

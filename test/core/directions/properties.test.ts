@@ -68,7 +68,7 @@ const trailArbitrary = fc
     return { ways, stops, pins: stops.map(stop => toMetres(stop.pin)) };
   });
 
-function checkScripts(assertScript: (script: ReturnType<typeof writeScript>) => void) {
+function assertForAnyScript(assertScript: (script: ReturnType<typeof writeScript>) => void) {
   const property = fc.property(trailArbitrary, ({ ways, pins, stops }) => {
     try {
       assertScript(writeScript(ways, pins, stops));
@@ -82,25 +82,25 @@ function checkScripts(assertScript: (script: ReturnType<typeof writeScript>) => 
 }
 
 test('no line exceeds 14 words, whatever the names', () => {
-  checkScripts(({ lines }) => {
+  assertForAnyScript(({ lines }) => {
     expect(lines.filter(line => line.text.split(/\s+/).length > 14)).toEqual([]);
   });
 });
 
 test('every line passes the schema that a saved draft must pass', () => {
-  checkScripts(({ lines }) => {
+  assertForAnyScript(({ lines }) => {
     expect(lines.filter(line => !guideLineSchema.safeParse(line).success)).toEqual([]);
   });
 });
 
 test('line ids are unique', () => {
-  checkScripts(({ lines }) => {
+  assertForAnyScript(({ lines }) => {
     expect(new Set(lines.map(line => line.id)).size).toBe(lines.length);
   });
 });
 
 test("each guide's lines are in route order and within the route", () => {
-  checkScripts(({ lines, route }) => {
+  assertForAnyScript(({ lines, route }) => {
     for (const guide of GUIDES) {
       const distancesM = [
         ...lines.filter(line => line.guide === guide).map(line => line.atRouteM),
@@ -112,20 +112,20 @@ test("each guide's lines are in route order and within the route", () => {
 });
 
 test('every stop is announced once, in order', () => {
-  checkScripts(({ announcements, stops }) => {
+  assertForAnyScript(({ announcements, stops }) => {
     expect(announcements.map(line => line.stopId)).toEqual(stops.map(stop => stop.id));
   });
 });
 
 test("the way on from a stop follows that stop's announcement", () => {
-  checkScripts(({ lines, stops }) => {
+  assertForAnyScript(({ lines, stops }) => {
     const firstLines = stops.map(stop => lines.find(line => line.stopId === stop.id));
     expect(firstLines.filter(line => line?.triggerType !== 'approachStop')).toEqual([]);
   });
 });
 
 test('no line has the text of the line before it', () => {
-  checkScripts(({ lines }) => {
+  assertForAnyScript(({ lines }) => {
     expect(lines.filter((line, index) => line.text === lines[index - 1]?.text)).toEqual([]);
   });
 });

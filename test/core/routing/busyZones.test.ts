@@ -6,13 +6,13 @@ import type { SampleWay } from '../../support/sampleStreets';
 const MAIN_ROAD = createWay({ highway: 'primary' }, [-300, 0], [0, 0], [20, 0], [200, 0], [500, 0]);
 
 /** From the start of the first of `ways` to the end of the last. */
-function planAlong(ways: SampleWay[], mainRoad = MAIN_ROAD) {
+function planRouteAlong(ways: SampleWay[], mainRoad = MAIN_ROAD) {
   const points = ways.flatMap(way => way.points);
   return planSampleRoute({ ways: [...ways, mainRoad] }, [points[0], points[points.length - 1]]);
 }
 
 function listZones(ways: SampleWay[], mainRoad = MAIN_ROAD) {
-  const { busyZones } = planAlong(ways, mainRoad);
+  const { busyZones } = planRouteAlong(ways, mainRoad);
   return busyZones.map(({ kind, startM, endM }) => [kind, Math.round(startM), Math.round(endM)]);
 }
 
@@ -24,7 +24,7 @@ describe('a street across a main road', () => {
   });
 
   test('has a polygon that starts 20 m before the centre line', () => {
-    const [outerRing] = planAlong([street]).busyZones[0].polygon.coordinates;
+    const [outerRing] = planRouteAlong([street]).busyZones[0].polygon.coordinates;
     expect(Math.min(...outerRing.map(position => toSamplePoint(position)[1]))).toBe(-20);
   });
 });
@@ -39,7 +39,7 @@ describe('a route that joins a main road', () => {
 
   test('counts the stretch in its statistics', () => {
     const exit = createStreet('Out', [200, 0], [200, 100]);
-    expect(planAlong([entry, exit]).statistics.busyRoadM).toBe(210);
+    expect(planRouteAlong([entry, exit]).statistics.busyRoadM).toBe(210);
   });
 
   test('does not cross if it leaves on the same side', () => {
