@@ -1,4 +1,5 @@
 import type { SearchResults } from '@glimmerlane/core/model/trail';
+import { normalizeName } from '@glimmerlane/core/routing/normalizeName';
 import { useDebounce } from 'use-debounce';
 import { selectIsOnline } from '../../state/device/deviceSlice';
 import { selectSavedTrails } from '../../state/explore/savedTrails';
@@ -11,14 +12,6 @@ type Search =
 
 const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 250;
-
-/** Lower case and without accents. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Searches the server, or the saved trails when it cannot be reached. */
 export function useSearch(text: string): Search {

@@ -18,5 +18,5 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', paddingHorizontal: spacing.lg, pointerEvents: 'none' },
+  toast: { width: '100%', paddingHorizontal: spacing.sm, pointerEvents: 'none' },
 });

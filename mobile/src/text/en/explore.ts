@@ -1,5 +1,5 @@
 export const explore = {
-  title: 'Lights trails',
+  title: 'Trails',
   trailCount_one: '{{count}} trail',
   trailCount_other: '{{count}} trails',
   truncatedCount: '{{count}}+ trails',

@@ -1,5 +1,5 @@
 import { computeBounds } from '@glimmerlane/core/geo/bounds';
-import { getPointAt, sliceLine } from '@glimmerlane/core/geo/measuredLine';
+import { getPositionAt, sliceLine } from '@glimmerlane/core/geo/measuredLine';
 import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
 import { toLngLat } from '@glimmerlane/core/geo/projection';
 import type { LatLng, LngLat } from '@glimmerlane/core/model/geometry';
@@ -54,7 +54,7 @@ function findLookAhead({ route, startM, endM }: Leg, stopLocation?: LatLng): Lng
   if (stopLocation && endM - startM < STOP_APPROACH_M) {
     return offsetPosition(toLngLat(stopLocation), 0, -NEXT_PIN_HEIGHT_PX / 2, FOLLOW_ZOOM);
   }
-  return route.projection.unproject(getPointAt(route, startM + LOOK_AHEAD_M));
+  return getPositionAt(route, startM + LOOK_AHEAD_M);
 }
 
 /** Keeps the walker in view with what is ahead: a detour's end, a near stop, or else the route. */

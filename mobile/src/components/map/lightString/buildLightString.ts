@@ -1,5 +1,6 @@
 import { isInsideBounds } from '@glimmerlane/core/geo/bounds';
 import type { MeasuredLine } from '@glimmerlane/core/geo/measuredLine';
+import { roundPosition } from '@glimmerlane/core/geo/projection';
 import type { Point } from '@glimmerlane/core/geo/projection';
 import type { LngLat } from '@glimmerlane/core/model/geometry';
 import type { Feature, FeatureCollection } from 'geojson';
@@ -20,11 +21,6 @@ export const BULB_SPACING_PX = 18;
 export const COMPACT_BULB_SPACING_PX = 12;
 export const TWINKLE_PHASE_COUNT = 4;
 
-/** Seven decimals are about a centimetre, and halve the JSON that crosses to the native map. */
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 1e7) / 1e7;
-}
-
 /** One point for each bulb, and one line for the wire that leads to it. */
 export function buildLightString(
   route: MeasuredLine,
@@ -32,8 +28,8 @@ export function buildLightString(
   spacingPx = BULB_SPACING_PX,
 ): LightString {
   function toPosition(point: Point): LngLat {
-    const [lng, lat] = route.projection.unproject(point);
-    return [roundDegrees(lng), roundDegrees(lat)];
+    // Rounding halves the JSON that crosses to the native map.
+    return roundPosition(route.projection.unproject(point));
   }
 
   const [, latitude] = toPosition(route.points[0]);

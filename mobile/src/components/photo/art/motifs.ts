@@ -78,7 +78,7 @@ export function createBauble(color: string, shadowColor: string, trimColor: stri
 }
 
 /** 104 wide, with its knot at the origin. */
-export function createBow(color: string, shadowColor: string, highlightColor: string): Motif {
+function createBow(color: string, shadowColor: string, highlightColor: string): Motif {
   return [
     {
       d: 'M-10 2Q-28 22-40 44L-24 42L-17 56Q-6 34 0 10Q6 34 17 56L24 42L40 44Q28 22 10 2Z',
