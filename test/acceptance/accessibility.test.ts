@@ -53,6 +53,8 @@ test('decorating a photo has no serious axe violation', async ({ phone }) => {
   await phone.tapButton('Add Santa hat');
   await expectAccessible(phone, 'Dress up');
   await phone.tapButton('Submit');
+  // The modal gets its role only once it has faded in.
+  await phone.page.getByRole('dialog').waitFor();
   await expectAccessible(phone, 'Add it to the gallery?');
 });
 

@@ -35,14 +35,9 @@ test('the turn indicator says Now instead of 0 m', async () => {
   await runtime.visitStops(1);
   const { walkAlong } = attachHarness(runtime, runtime.walkId);
 
-  await act(async () =>
-    walkAlong([
-      [100, 0],
-      [199, 0],
-    ]),
-  );
+  await act(async () => walkAlong('90,0 160,0 110,0'));
 
-  expect(screen.getByLabelText('Turn left now')).toHaveTextContent(/Now$/);
+  expect(screen.getByLabelText('Turn round now')).toHaveTextContent(/Now$/);
 });
 
 test('the system Back keeps an active walk open', async () => {
