@@ -1,7 +1,5 @@
-import { availableParallelism } from 'node:os';
 import { RequestError } from '@glimmerlane/core/model/errors';
 import type { Guide } from '@glimmerlane/core/model/guide';
-import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 import { FLITE_VOICES } from './flite';
 import { getMp3DurationMs, MP3_FORMAT } from './mp3';
@@ -10,6 +8,7 @@ import type { RenderTask } from './renderClip';
 import { respellForFlite } from './respellForFlite';
 import { createSentenceCache } from './sentenceCache';
 import { runSpeechCommand } from './speechCommand';
+import { createSynthesisQueue, THREAD_COUNT } from './synthesisQueue';
 
 export interface SpeechSettings {
   mediaDirectory: string;
@@ -36,8 +35,7 @@ export interface SpeechService {
 /** Increment when a code change alters the audio of an unchanged sentence. */
 const CACHE_VERSION = 1;
 const QUEUE_PRIORITIES = { batch: 0, interactive: 1 };
-/** A thread holds about 70 MB, so there are few and they exit soon after a publish. */
-const MAX_THREAD_COUNT = 3;
+/** Threads exit soon after a publish, to free their memory. */
 const IDLE_THREAD_TIMEOUT_MS = 2000;
 const DEFAULT_COMMAND_TIMEOUT_MS = 30_000;
 
@@ -47,14 +45,13 @@ export function createSpeechService({
   commandTimeoutMs = DEFAULT_COMMAND_TIMEOUT_MS,
 }: SpeechSettings): SpeechService {
   const readThroughCache = createSentenceCache(mediaDirectory);
-  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
   const shutdownController = new AbortController();
-  const queue = new PQueue({ concurrency: threadCount });
+  const queue = createSynthesisQueue();
   const threadPool = new Piscina<RenderTask, Uint8Array>({
     filename: new URL('./speechWorker.js', import.meta.url).href,
     name: 'renderClip',
     minThreads: 0,
-    maxThreads: threadCount,
+    maxThreads: THREAD_COUNT,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
   });
 
