@@ -13,9 +13,8 @@ import { isInImportedArea } from '../queries/mapAreas';
 import { listAddressStreets } from '../queries/streets';
 import { loadStreetGraph } from './loadStreetGraph';
 
-const STREET_MARGIN_M = 500;
-/** For a second attempt: the bridge between two stops can be far from both. */
-const WIDE_STREET_MARGIN_M = 3000;
+/** Tried in turn: the bridge between two stops can be far from both. */
+const STREET_MARGINS_M = [350, 1000, 3000];
 
 type TrailStop = Pick<Stop, 'id' | 'name' | 'location'>;
 
@@ -33,17 +32,22 @@ export async function planTrailRoute(db: Queryable, stops: TrailStop[]): Promise
     position: positions[index],
     addressStreet: addressStreets[index],
   }));
-  try {
-    return planRoute(await loadStreetGraph(db, positions, STREET_MARGIN_M), pins);
-  } catch (error) {
-    if (!(error instanceof NoRouteError)) throw error;
-    if (error.problem === 'disconnected') {
-      return planRoute(await loadStreetGraph(db, positions, WIDE_STREET_MARGIN_M), pins);
+
+  async function planWithinMargins([marginM, ...widerMarginsM]: number[]): Promise<PlannedRoute> {
+    try {
+      return planRoute(await loadStreetGraph(db, positions, marginM), pins);
+    } catch (error) {
+      if (!(error instanceof NoRouteError)) throw error;
+      if (error.problem === 'disconnected' && widerMarginsM.length > 0) {
+        return planWithinMargins(widerMarginsM);
+      }
+      const stop = stops.find(({ id }) => id === error.body.stopId);
+      if (error.problem === 'noStreet' && stop && !(await isInImportedArea(db, stop.location))) {
+        throw new NoRouteError('noMap', stop);
+      }
+      throw error;
     }
-    const stop = stops.find(({ id }) => id === error.body.stopId);
-    if (error.problem === 'noStreet' && stop && !(await isInImportedArea(db, stop.location))) {
-      throw new NoRouteError('noMap', stop);
-    }
-    throw error;
   }
+
+  return planWithinMargins(STREET_MARGINS_M);
 }
