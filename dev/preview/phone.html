@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Yoga lets text shrink below its longest word; CSS does not by default. */
+      [dir='auto'] {
+        min-width: 0;
+      }
       /* Stands in for the system's text size, which does not enlarge icons, tabs or pictures. */
       .large-text [dir='auto']:not([style*='MaterialDesignIcons'], [role='tab'] *, [role='img'] *) {
         zoom: 1.35;

@@ -25,7 +25,7 @@ export async function createTrail(phone: Phone, name: string, area: string) {
 }
 
 /** Pans the editor's map to `position` and taps it. */
-export async function tapMapAt(phone: Phone, position: LngLat) {
+async function tapMapAt(phone: Phone, position: LngLat) {
   const mapElement = getEditorMap(phone);
   const point = await mapElement.evaluate(
     ({ map }: MapElement, { center, zoom }) => {

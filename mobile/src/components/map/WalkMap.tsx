@@ -66,7 +66,8 @@ export function WalkMap({
     route,
     isTwinkling,
     activeStartM: progressM,
-    activeEndM: legEndM,
+    // The leg to the first stop has no length, so the one after it is lit from the start.
+    activeEndM: legEndM === 0 ? pack.stops[1].atRouteM : legEndM,
   });
   const groundOverlays = useMemo(
     () => [createBusyZoneOverlay(pack.busyZones), createLitBuildingOverlay(pack.stops)],
