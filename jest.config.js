@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -39,5 +41,6 @@ module.exports = {
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/mobile/support/setup.ts'],
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
 };
