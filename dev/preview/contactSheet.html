@@ -5,8 +5,16 @@
     <link rel="icon" href="data:," />
     <title>Glimmerlane frames and stickers</title>
     <style>
-      body { margin: 0; background: #21315f; }
-      section { display: flex; flex-wrap: wrap; gap: 16px; padding: 16px; }
+      body {
+        margin: 0;
+        background: #21315f;
+      }
+      section {
+        display: flex;
+        flex-wrap: wrap;
+        gap: 16px;
+        padding: 16px;
+      }
     </style>
   </head>
   <body>
