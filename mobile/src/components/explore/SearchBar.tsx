@@ -5,6 +5,7 @@ import { LIMITS } from '@glimmerlane/core/model/limits';
 import { useStackNavigation } from '../../navigation/stack';
 import { colors, floatingShadow, radii, spacing, targetSizes, typography } from '../../theme/theme';
 import { AppText } from '../kit/AppText';
+import { BackButton } from '../kit/BackButton';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
 import { layout } from '../kit/layout';
@@ -31,16 +32,9 @@ export function SearchBarButton(): ReactElement {
 
 export function SearchBar({ text, onChangeText }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   return (
     <View style={[styles.bar, styles.activeBar]}>
-      <IconButton
-        icon="arrow-left"
-        variant="plain"
-        color="text"
-        accessibilityLabel={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton />
       <TextInput
         aria-label={t('explore.search.label')}
         placeholder={t('explore.search.label')}
